@@ -1,0 +1,3 @@
+import { removeTemporaryDirectories } from "./services/temporary-directories";
+
+afterAll(removeTemporaryDirectories);
