@@ -1,5 +1,6 @@
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
+  "^@assets/(.*)$": "<rootDir>/assets/$1",
   "^@dev/(.*)$": "<rootDir>/dev/$1",
   "^@test/(.*)$": "<rootDir>/test/$1",
 };

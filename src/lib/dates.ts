@@ -16,6 +16,9 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+/** Represents a ClockTime as a Date. No daylight saving transition falls on this day. */
+export const TIME_REFERENCE_DATE: CalendarDate = "2020-01-01";
+
 /** `time` defaults to noon, which no daylight saving transition skips. */
 export function toLocalDate(date: CalendarDate, time: ClockTime = "12:00"): Date {
   const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
@@ -86,7 +89,7 @@ export function formatMonth(month: CalendarMonth): string {
 
 /** "2:30 PM" */
 export function formatTime(time: ClockTime): string {
-  return lightFormat(toLocalDate("2000-01-01", time), "h:mm a");
+  return lightFormat(toLocalDate(TIME_REFERENCE_DATE, time), "h:mm a");
 }
 
 /** "Jan 1 – Dec 31, 2026", with both years when they differ. */

@@ -15,3 +15,7 @@ export function joinDetails(parts: (string | null | undefined | false)[]): strin
 export function toComparisonKey(name: string): string {
   return name.normalize("NFC").toLowerCase().replace(/\s/g, "").replaceAll("’", "'");
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,40 @@
+import { View } from "react-native";
+
+import { StyleSheet } from "react-native-unistyles";
+
+import { AppText } from "./app-text";
+
+interface AmountRowProps {
+  label: string;
+  amountText: string;
+  /** Emphasizes the row and draws a rule above it. */
+  isTotal?: boolean;
+}
+
+export function AmountRow({ label, amountText, isTotal = false }: AmountRowProps) {
+  return (
+    <View accessible style={[styles.row, isTotal && styles.total]}>
+      <AppText variant={isTotal ? "bodyStrong" : "body"}>{label}</AppText>
+      <AppText variant={isTotal ? "bodyStrong" : "bodyMedium"} isNumeric style={styles.amount}>
+        {amountText}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: theme.spacing.md,
+    paddingVertical: theme.spacing.sm,
+  },
+  total: {
+    marginTop: theme.spacing.xs,
+    paddingVertical: theme.spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
+  amount: { marginLeft: "auto" },
+}));

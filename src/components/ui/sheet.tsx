@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { Modal, View } from "react-native";
+
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+
+const BACKDROP_CLEARANCE = 48;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Opens at full height, which keeps a text input at the top clear of the keyboard. */
+  isTall?: boolean;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. The enclosing Modal draws it above native modal
+ * screens and gives it Android's back button.
+ */
+export function Sheet({ title, onClose, children, isTall = false }: SheetProps) {
+  const { theme, rt } = useUnistyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <BottomSheet
+          // An accessible sheet is one element, which hides its controls from VoiceOver.
+          accessible={false}
+          accessibilityRole="none"
+          enablePanDownToClose
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? ["100%"] : undefined}
+          topInset={rt.insets.top + BACKDROP_CLEARANCE}
+          backdropComponent={SheetBackdrop}
+          backgroundStyle={{ backgroundColor: theme.colors.background }}
+          handleIndicatorStyle={{ backgroundColor: theme.colors.textMuted }}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+            <View style={styles.content}>
+              <View style={styles.header}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={`Close ${title}`} onPress={onClose} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  content: {
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.screenEdge,
+    paddingBottom: runtime.insets.bottom + theme.spacing.xl,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: theme.spacing.md,
+  },
+}));
