@@ -31,14 +31,12 @@ export function saveWard(store: Store, values: WardFormValues): Promise<void> {
       const { disclaimerAcceptedAt } = await selectSettings(session);
       if (!disclaimerAcceptedAt)
         throw new Error("settings.disclaimerAcceptedAt must be set first.");
-      await session
-        .insert(wards)
-        .values({
-          ...fields,
-          id: store.createId(),
-          disclaimerAcceptedAt,
-          createdAt: getTimestamp(store),
-        });
+      await session.insert(wards).values({
+        ...fields,
+        id: store.createId(),
+        disclaimerAcceptedAt,
+        createdAt: getTimestamp(store),
+      });
     }
     await incrementRecordsRevision(session);
   });

@@ -1,0 +1,1 @@
+export { TransactionEditScreen as default } from "@/features/transactions/screens/transaction-edit-screen";

@@ -1,0 +1,1 @@
+export { PeriodSetupScreen as default } from "@/features/onboarding/screens/period-setup-screen";

@@ -1,0 +1,1 @@
+export { WardSetupScreen as default } from "@/features/onboarding/screens/ward-setup-screen";

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState } from "react-native";
+
+import { useQueryClient } from "@tanstack/react-query";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+import { useStore } from "@/services/services-context";
+
+import { type DraftIdentity, createDraftWriter } from "../lib/draft-writer";
+
+export const LATEST_DRAFT_QUERY_KEY = ["latest-draft"];
+
+/** Stores the form's values as they change, so that they survive the system killing the app. */
+export function useDraft<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  identity: DraftIdentity,
+  hasChanges: boolean,
+) {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const [writer] = useState(() => createDraftWriter(store, identity, () => form.getValues()));
+
+  async function discardDraft() {
+    await writer.discard();
+    await queryClient.invalidateQueries({ queryKey: LATEST_DRAFT_QUERY_KEY });
+  }
+
+  const handleAppStateChange = useEffectEvent(() => {
+    if (hasChanges) void writer.write();
+  });
+  // A form that unmounts with changes did so through a crash, and its draft must remain.
+  const handleUnmount = useEffectEvent(() => {
+    if (!hasChanges) void discardDraft();
+  });
+
+  useEffect(() => {
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: writer.scheduleWrite,
+    });
+    const subscription = AppState.addEventListener("change", handleAppStateChange);
+    return () => {
+      unsubscribe();
+      subscription.remove();
+      handleUnmount();
+    };
+  }, [form, writer]);
+
+  return { writeDraft: writer.write, discardDraft };
+}

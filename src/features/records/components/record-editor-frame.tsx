@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+
+import { Stack } from "expo-router";
+import type { FieldValues } from "react-hook-form";
+
+import { FormScreen } from "@/components/form/form-screen";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { ClosedPeriodNotice } from "@/features/periods/components/closed-period-notice";
+import { capitalize } from "@/lib/text";
+
+import type { RecordEditor } from "../hooks/use-record-editor";
+
+interface RecordEditorFrameProps<Values extends FieldValues> {
+  editor: RecordEditor<Values>;
+  children: ReactNode;
+}
+
+export function RecordEditorFrame<Values extends FieldValues>({
+  editor,
+  children,
+}: RecordEditorFrameProps<Values>) {
+  const { session, noun, isReadOnly, isBusy } = editor;
+
+  return (
+    <FormScreen
+      isReadOnly={isReadOnly}
+      error={editor.error}
+      footer={
+        !isReadOnly && <Button label={`Save ${noun}`} isBusy={isBusy} onPress={editor.save} />
+      }
+    >
+      <Stack.Screen options={{ title: session.isNew ? `New ${noun}` : capitalize(noun) }} />
+      {isReadOnly && <ClosedPeriodNotice periodId={session.period.id} />}
+      {session.notice !== undefined && (
+        <Notice tone="success" isAnnounced message={session.notice} />
+      )}
+      {children}
+      {!session.isNew && !isReadOnly && (
+        <Button
+          label={`Delete ${noun}`}
+          icon="trash-outline"
+          variant="destructive"
+          isDisabled={isBusy}
+          onPress={() => void editor.confirmAndDelete()}
+        />
+      )}
+    </FormScreen>
+  );
+}
