@@ -1,1 +1,11 @@
-export {};
+import "@shopify/flash-list/jestSetup";
+import "react-native-unistyles/mocks";
+import "@/styles/unistyles";
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);

@@ -66,7 +66,7 @@ function generateTransactionFields(random: Random, range: DateRange, count: numb
       return { ...fields, type: "disbursement" as const, date, amountCents };
     },
   );
-  return [...monthlyRows, ...occasionalRows];
+  return [...monthlyRows, ...occasionalRows].slice(0, count);
 }
 
 function cycleItem<Item>(items: readonly Item[], index: number): Item {

@@ -1,0 +1,35 @@
+import { expect } from "@playwright/test";
+
+import { fillField, openPreview, openTab, pressButton, test } from "../preview";
+import { completeSetup, enterTransaction } from "../steps";
+
+test("records and photos survive a reload", async ({ page }) => {
+  await openPreview(page, "none");
+  await completeSetup(page);
+  await enterTransaction(page, {
+    type: "disbursement",
+    amount: "175,50",
+    party: "Corner Pharmacy",
+    category: "Medical",
+    date: "2026-03-05",
+  });
+
+  await page.reload();
+  await openTab(page, "Money");
+
+  await expect(page.getByText("$824.50")).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: /^Corner Pharmacy/ }).locator("img"),
+  ).toHaveJSProperty("naturalWidth", 420);
+});
+
+test("closing a changed form asks before it discards the changes", async ({ page }) => {
+  await openPreview(page, "empty", "/money");
+  await pressButton(page, "Add disbursement");
+  await fillField(page, "Amount", "12");
+
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard");
+
+  await expect(page.getByText("No disbursements yet")).toBeVisible();
+});

@@ -1,0 +1,41 @@
+import { type Page, expect } from "@playwright/test";
+
+import { chooseOption, fillField, openTab, pickValue, pressButton } from "./preview";
+
+/** From the disclaimer to Home, with a 2026 period that begins with 1,000.00. */
+export async function completeSetup(page: Page): Promise<void> {
+  await pressButton(page, "I understand");
+  await fillField(page, "Ward’s name", "Sample Ward");
+  await fillField(page, "Your name", "Sample Guardian");
+  await pressButton(page, "Continue");
+  await pickValue(page, "Start date", "2026-01-01");
+  await pickValue(page, "Report due date", "2027-03-01");
+  await fillField(page, "Beginning balance", "1,000.00");
+  await pressButton(page, "Start keeping records");
+}
+
+interface TransactionEntry {
+  type: "receipt" | "disbursement";
+  amount: string;
+  party: string;
+  category: string;
+  date: string;
+}
+
+export async function enterTransaction(page: Page, entry: TransactionEntry): Promise<void> {
+  const isReceipt = entry.type === "receipt";
+  await openTab(page, "Money");
+  await chooseOption(page, isReceipt ? /^Receipts/ : /^Disbursements/);
+  await pressButton(page, `Add ${entry.type}`);
+  await fillField(page, "Amount", entry.amount);
+  await fillField(page, isReceipt ? "Received from" : "Paid to", entry.party);
+  await pickValue(page, "Date", entry.date);
+  await pressButton(page, /^Category:/);
+  await chooseOption(page, entry.category);
+  if (!isReceipt) {
+    await pressButton(page, "Take photo");
+    await expect(page.getByRole("button", { name: "View photo 1 of 1" })).toBeEnabled();
+  }
+  await pressButton(page, `Save ${entry.type}`);
+  await expect(page.getByRole("textbox", { name: "Amount" })).toBeHidden();
+}
