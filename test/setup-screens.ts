@@ -9,3 +9,5 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+// Testing Library would include an icon's glyph in the accessible name of its control.
+jest.mock("@expo/vector-icons/Ionicons", () => () => null);

@@ -31,6 +31,7 @@ export function PhotoSourceButtons({
       {SOURCES.map(({ source, label, icon }) => (
         <Touchable
           key={source}
+          aria-label={label}
           disabled={isDisabled}
           onPress={() => onPress(source)}
           style={[styles.button, isCompact && styles.compact, isInvalid && styles.invalid]}
