@@ -15,6 +15,7 @@ export interface FakeReminders extends Reminders {
   promptResult: PermissionState;
   /** The reminders that have not fired at the clock's current time. */
   listScheduled(): ScheduledReminder[];
+  listScheduledIds(): Promise<string[]>;
   /** Simulates a tap. Without a subscriber it is held, like the tap that launches the app. */
   tap(periodId: string): void;
 }
@@ -30,6 +31,7 @@ export function createFakeReminders(clock: Clock): FakeReminders {
     permission: "undetermined",
     promptResult: "granted",
     listScheduled: () => scheduled.filter(({ fireAt }) => fireAt > clock.now()),
+    listScheduledIds: async () => reminders.listScheduled().map(({ id }) => id),
     tap(periodId) {
       pendingPeriodId = tapListener ? null : periodId;
       tapListener?.(periodId);

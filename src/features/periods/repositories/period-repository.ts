@@ -2,7 +2,7 @@ import { periods, settings } from "@/lib/db/schema";
 import type { Store } from "@/services/store";
 
 import { type PeriodFormValues, createPeriodSchema } from "../lib/period-schema";
-import { markPeriodChanged } from "./period-guards";
+import { markPeriodChanged, selectPeriod } from "./period-guards";
 
 /** Creates a period, selects it and returns its id. */
 export function createPeriod(store: Store, values: PeriodFormValues): Promise<string> {
@@ -17,5 +17,12 @@ export function createPeriod(store: Store, values: PeriodFormValues): Promise<st
     await session.update(settings).set({ selectedPeriodId: id });
     await markPeriodChanged(session, id);
     return id;
+  });
+}
+
+export function setSelectedPeriod(store: Store, periodId: string): Promise<void> {
+  return store.database.write(async (session) => {
+    await selectPeriod(session, periodId);
+    await session.update(settings).set({ selectedPeriodId: periodId });
   });
 }

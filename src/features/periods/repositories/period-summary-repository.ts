@@ -1,4 +1,4 @@
-import { and, count, desc, eq, lt, sql, sum } from "drizzle-orm";
+import { and, count, desc, eq, gt, lt, sql, sum } from "drizzle-orm";
 
 import { selectSettings } from "@/features/preferences/repositories/settings-repository";
 import type { Session } from "@/lib/db/database";
@@ -98,6 +98,19 @@ export function getPeriodSummary(store: Store, periodId: string): Promise<Period
   return store.database.read(async (session) =>
     selectPeriodSummary(session, await selectPeriod(session, periodId)),
   );
+}
+
+/** The earliest period that starts after `period`, or null for the latest period. */
+export async function getNextPeriod(store: Store, period: Period): Promise<Period | null> {
+  const nextPeriod = await store.database.read((session) =>
+    session
+      .select()
+      .from(periods)
+      .where(gt(periods.startDate, period.startDate))
+      .orderBy(periods.startDate)
+      .get(),
+  );
+  return nextPeriod ?? null;
 }
 
 /** Falls back to the latest period when none is selected. Null when no period exists. */

@@ -1,0 +1,41 @@
+import { formatDateRange } from "@/lib/dates";
+import type { Period } from "@/lib/db/schema";
+import { type Currency, formatAmount } from "@/lib/money";
+import type { Confirmation } from "@/services/dialogs";
+
+const LOCK_MESSAGE = "Closing locks the period’s records. You can reopen it later.";
+
+export function createCloseConfirmation(
+  differenceCents: number | null,
+  currency: Currency,
+): Confirmation {
+  if (differenceCents === 0) {
+    return { title: "Close this period?", message: LOCK_MESSAGE, confirmLabel: "Close period" };
+  }
+  const reason =
+    differenceCents === null
+      ? "No statement balance has been entered"
+      : `The difference is ${formatAmount(differenceCents, currency)}`;
+  return {
+    title: "Close without reconciling?",
+    message: `${reason}, so the worksheet will be marked unreconciled. ${LOCK_MESSAGE}`,
+    confirmLabel: "Close anyway",
+  };
+}
+
+export function createNextPeriodOffer(
+  nextPeriod: Period | null,
+  endingBalanceCents: number,
+  currency: Currency,
+): Confirmation {
+  const offer = nextPeriod
+    ? {
+        message: `Switch to the next period, ${formatDateRange(nextPeriod)}?`,
+        confirmLabel: "Switch period",
+      }
+    : {
+        message: `Start the next period with the ending balance of ${formatAmount(endingBalanceCents, currency)} carried over?`,
+        confirmLabel: "Start next period",
+      };
+  return { title: "Period closed", cancelLabel: "Not now", ...offer };
+}
