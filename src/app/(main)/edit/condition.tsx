@@ -1,0 +1,1 @@
+export { ConditionEditScreen as default } from "@/features/conditions/screens/condition-edit-screen";

@@ -1,0 +1,1 @@
+export { DecisionEditScreen as default } from "@/features/decisions/screens/decision-edit-screen";

@@ -1,0 +1,1 @@
+export { VisitEditScreen as default } from "@/features/visits/screens/visit-edit-screen";

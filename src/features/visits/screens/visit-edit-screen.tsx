@@ -1,0 +1,69 @@
+import { ChoiceField } from "@/components/form/choice-field";
+import { FieldPair } from "@/components/form/field-pair";
+import { SuggestingTextField } from "@/components/form/suggesting-text-field";
+import { TextField } from "@/components/form/text-field";
+import { TimeField } from "@/components/form/time-field";
+import { toOptions } from "@/components/ui/chip";
+import { PhotoField } from "@/features/photos/components/photo-field";
+import { RecordDateField } from "@/features/records/components/record-date-field";
+import { RecordEditorFrame } from "@/features/records/components/record-editor-frame";
+import { type EditorSession, RecordLoader } from "@/features/records/components/record-loader";
+import { useRecordEditor } from "@/features/records/hooks/use-record-editor";
+import { CONTACT_METHOD_LABELS } from "@/features/records/lib/care-labels";
+import { useStoreQuery } from "@/services/store-queries";
+
+import { VISIT_DEFINITION } from "../lib/visit-definition";
+import type { VisitFormValues } from "../lib/visit-schema";
+import { listLocations } from "../repositories/visit-list-repository";
+
+function VisitForm({ session }: { session: EditorSession<VisitFormValues> }) {
+  const editor = useRecordEditor(session);
+  const { control } = editor.form;
+  const { data: locations = [] } = useStoreQuery(["locations"], listLocations);
+
+  return (
+    <RecordEditorFrame editor={editor}>
+      <ChoiceField
+        control={control}
+        name="contactMethod"
+        label="Type of visit"
+        options={toOptions(CONTACT_METHOD_LABELS)}
+      />
+      <FieldPair>
+        <RecordDateField control={control} name="date" period={session.period} />
+        <TimeField control={control} name="time" label="Time" />
+      </FieldPair>
+      <SuggestingTextField
+        control={control}
+        name="location"
+        label="Location (optional)"
+        suggestions={locations}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="How were they? What did you see, do or talk about?"
+        multiline
+      />
+      <TextField
+        control={control}
+        name="durationMinutes"
+        label="Length in minutes (optional)"
+        keyboardType="number-pad"
+        isLast
+      />
+      <PhotoField
+        control={control}
+        name="photos"
+        label="Photos (optional)"
+        deniedConsequence="photos can’t be added. You can still save the visit"
+        onBeforePick={editor.writeDraft}
+      />
+    </RecordEditorFrame>
+  );
+}
+
+export function VisitEditScreen() {
+  return <RecordLoader definition={VISIT_DEFINITION} Form={VisitForm} />;
+}
