@@ -10,12 +10,12 @@ import {
 export const MAX_ACCOUNT_COUNT = 20;
 
 /** Outputs null for empty text and for a sign without digits. */
-export const statementBalanceSchema = z
+const statementBalanceSchema = z
   .string()
   .transform((text) => (/[^\s-]/.test(text) ? text : null))
   .pipe(createBalanceSchema("Enter the statement balance").nullable());
 
-export const accountListSchema = z
+const accountListSchema = z
   .array(
     z.object({
       name: createRequiredTextSchema("Enter a name, such as Checking"),
@@ -38,3 +38,5 @@ export function createStatementSchema({ startDate }: DateRange) {
 }
 
 export type StatementFormValues = z.input<ReturnType<typeof createStatementSchema>>;
+export type TypedStatementValues = Pick<StatementFormValues, "balance" | "date">;
+export type AccountListValues = Pick<StatementFormValues, "accounts">;

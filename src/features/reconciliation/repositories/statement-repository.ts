@@ -77,7 +77,10 @@ export async function selectCarriedOver(session: Session, period: Period) {
   };
 }
 
-function toStatementFormValues(period: Period, breakdown: StoredBreakdown): StatementFormValues {
+export function toStatementFormValues(
+  period: Period,
+  breakdown: StoredBreakdown,
+): StatementFormValues {
   const { statementBalanceCents, statementDate } = period;
   return {
     balance: statementBalanceCents === null ? "" : formatAmountInput(statementBalanceCents),
@@ -90,7 +93,7 @@ function toStatementFormValues(period: Period, breakdown: StoredBreakdown): Stat
   };
 }
 
-export async function selectStatement(session: Session, period: Period) {
+async function selectStatement(session: Session, period: Period) {
   return toStatementFormValues(period, await selectStatementBreakdown(session, period.id));
 }
 

@@ -1,0 +1,1 @@
+export { HintScreen as default } from "@/features/reconciliation/screens/hint-screen";

@@ -1,0 +1,1 @@
+export { UnclearedScreen as default } from "@/features/reconciliation/screens/uncleared-screen";

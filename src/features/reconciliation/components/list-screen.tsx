@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { StyleSheet } from "react-native-unistyles";
+
+import { screenStyles } from "@/components/navigation/screen";
+import { AppText } from "@/components/ui/app-text";
+import { spacing } from "@/styles/tokens";
+
+const CONTENT_STYLE = { paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.xl };
+
+interface ListScreenProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "data" | "keyExtractor" | "renderItem" | "ListEmptyComponent"
+> {
+  introduction: string;
+  /** Pinned below the list. */
+  footer?: ReactNode;
+}
+
+/** The frame of a screen whose list can hold every entry of a period. */
+export function ListScreen<Item>({ introduction, footer, ...listProps }: ListScreenProps<Item>) {
+  return (
+    <View style={styles.screen}>
+      <FlashList
+        {...listProps}
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={
+          <AppText color="textMuted" style={styles.introduction}>
+            {introduction}
+          </AppText>
+        }
+      />
+      {footer ? <View style={screenStyles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  screen: {
+    flex: 1,
+    paddingBottom: runtime.insets.bottom,
+    backgroundColor: theme.colors.background,
+  },
+  introduction: { paddingVertical: theme.spacing.md },
+}));

@@ -1,0 +1,23 @@
+import {
+  computeReconciliation,
+  computeStatementBalanceCents,
+} from "@/features/periods/lib/reconciliation";
+import type { Transaction } from "@/lib/db/schema";
+import { sumAmountCents } from "@/lib/money";
+
+import type { ReconciliationData } from "../repositories/reconciliation-repository";
+
+/** The difference that the stored accounts would give with `uncleared` as the uncleared entries. */
+export function computeUnclearedDifferenceCents(
+  { summary, breakdown }: ReconciliationData,
+  uncleared: Transaction[],
+): number {
+  const statementBalanceCents = computeStatementBalanceCents({
+    accountCents: breakdown.accounts.reduce((sum, account) => sum + account.balanceCents, 0),
+    unclearedReceiptCents: sumAmountCents(uncleared.filter(({ type }) => type === "receipt")),
+    unclearedDisbursementCents: sumAmountCents(
+      uncleared.filter(({ type }) => type === "disbursement"),
+    ),
+  });
+  return computeReconciliation({ ...summary, statementBalanceCents }).differenceCents ?? 0;
+}
