@@ -7,6 +7,9 @@ export interface PickedDocument {
 }
 
 export interface DocumentPicker {
-  /** Accepts a file of any type. Resolves with null when the user cancels. */
-  pick(): Promise<PickedDocument | null>;
+  /**
+   * Accepts a file of any type. Resolves with null when the user cancels. A file larger than
+   * `maxByteCount` is not copied, so check `byteCount` before reading `path`.
+   */
+  pick(maxByteCount: number): Promise<PickedDocument | null>;
 }

@@ -6,6 +6,8 @@ export interface Reminders {
   requestPermission(): Promise<PermissionState>;
   /** Returns the notification id, or null when `fireAt` is past or permission is not granted. */
   schedule(periodId: string, fireAt: Date): Promise<string | null>;
+  /** The ids of all notifications that have not been delivered. */
+  listScheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;
   /** Cancels scheduled notifications and dismisses delivered ones. */
   cancelAll(): Promise<void>;
