@@ -23,6 +23,7 @@ interface PickerBoxProps {
 /** A carded control that shows a value and opens its picker. */
 export function PickerBox({ field, label, valueText, icon, onPress, onClear }: PickerBoxProps) {
   const { errorMessage, isReadOnly } = field;
+  const displayText = valueText || (isReadOnly ? "None" : "Choose");
   const canClear = onClear !== undefined && valueText !== "" && !isReadOnly;
 
   function openPicker() {
@@ -39,14 +40,12 @@ export function PickerBox({ field, label, valueText, icon, onPress, onClear }: P
       ]}
     >
       <Touchable
-        aria-label={`${label}: ${valueText || "not chosen"}`}
+        aria-label={`${label}: ${displayText}`}
         disabled={isReadOnly}
         onPress={openPicker}
         style={styles.value}
       >
-        <AppText color={valueText ? "text" : "textMuted"}>
-          {valueText || (isReadOnly ? "None" : "Choose")}
-        </AppText>
+        <AppText color={valueText ? "text" : "textMuted"}>{displayText}</AppText>
         {!isReadOnly && !canClear && <Icon name={icon} color="textMuted" />}
       </Touchable>
       {canClear && (

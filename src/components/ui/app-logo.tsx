@@ -5,5 +5,7 @@ import { radius } from "@/styles/tokens";
 const LOGO_STYLE = { width: 64, height: 64, borderRadius: radius.card };
 
 export function AppLogo() {
-  return <Image source={require("@assets/logo.png")} alt="Wardbook" style={LOGO_STYLE} />;
+  return (
+    <Image source={require("@assets/logo.png")} accessibilityLabel="Wardbook" style={LOGO_STYLE} />
+  );
 }

@@ -20,18 +20,35 @@ interface SheetProps {
   children: ReactNode;
   /** Opens at full height, which keeps a text input at the top clear of the keyboard. */
   isTall?: boolean;
+  /** False for content that has vertical drags of its own, such as a picker wheel. */
+  hasContentGesture?: boolean;
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+// The library's background and handle are announced as sliders, which they are not.
+function SheetBackground() {
+  return <View style={styles.background} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
 /**
  * A bottom sheet that is open while it is mounted. The enclosing Modal draws it above native modal
  * screens and gives it Android's back button.
  */
-export function Sheet({ title, onClose, children, isTall = false }: SheetProps) {
-  const { theme, rt } = useUnistyles();
+export function Sheet({
+  title,
+  onClose,
+  children,
+  isTall = false,
+  hasContentGesture = true,
+}: SheetProps) {
+  const { rt } = useUnistyles();
   return (
     <Modal
       transparent
@@ -44,14 +61,16 @@ export function Sheet({ title, onClose, children, isTall = false }: SheetProps) 
         <BottomSheet
           // An accessible sheet is one element, which hides its controls from VoiceOver.
           accessible={false}
-          accessibilityRole="none"
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose
+          enableContentPanningGesture={hasContentGesture}
           enableDynamicSizing={!isTall}
           snapPoints={isTall ? ["100%"] : undefined}
           topInset={rt.insets.top + BACKDROP_CLEARANCE}
           backdropComponent={SheetBackdrop}
-          backgroundStyle={{ backgroundColor: theme.colors.background }}
-          handleIndicatorStyle={{ backgroundColor: theme.colors.textMuted }}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
@@ -72,6 +91,21 @@ export function Sheet({ title, onClose, children, isTall = false }: SheetProps) 
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
+  background: {
+    position: "absolute",
+    inset: 0,
+    borderTopLeftRadius: theme.spacing.xl,
+    borderTopRightRadius: theme.spacing.xl,
+    backgroundColor: theme.colors.background,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: theme.radius.full,
+    backgroundColor: theme.colors.textMuted,
+  },
   content: {
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.screenEdge,

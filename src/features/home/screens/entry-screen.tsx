@@ -4,5 +4,5 @@ import { useSetupStep } from "@/features/onboarding/hooks/use-setup-step";
 
 export function EntryScreen() {
   const step = useSetupStep();
-  return <Redirect href={step === "complete" ? "/money" : `/${step}`} />;
+  return <Redirect href={step === "complete" ? "/care" : `/${step}`} />;
 }

@@ -31,7 +31,7 @@ export function PhotoImage({ fileName, width, height }: PhotoImageProps) {
       ) : (
         <Image
           source={{ uri: store.files.getUri(getPhotoPath(store, fileName)) }}
-          alt=""
+          accessibilityLabel=""
           // The default policy would leave copies of private photos in the disk cache.
           cachePolicy="memory"
           recyclingKey={fileName}

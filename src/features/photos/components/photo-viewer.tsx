@@ -67,7 +67,8 @@ export function PhotoViewer({ title, photo, isMissing, onClose, children }: Phot
               <ResumableZoom key={photo.id} maxScale={MAX_ZOOM_SCALE}>
                 <Image
                   source={{ uri: store.files.getUri(getPhotoPath(store, photo.fileName)) }}
-                  alt={title}
+                  accessible
+                  accessibilityLabel={title}
                   cachePolicy="memory"
                   // Decoding at the view's size would blur the zoomed photo.
                   allowDownscaling={false}

@@ -9,6 +9,8 @@ import { importPhoto } from "../repositories/photo-files";
 
 export type PhotoSource = "camera" | "library";
 
+const NO_DENIED_SOURCES: Record<PhotoSource, boolean> = { camera: false, library: false };
+
 interface ImportRequest {
   source: PhotoSource;
   maxCount: number;
@@ -19,7 +21,7 @@ interface ImportRequest {
 /** `onBeforePick` must persist the form, because Android can destroy the app during a pick. */
 export function usePhotoImport(onBeforePick: () => Promise<void>) {
   const store = useStore();
-  const [deniedSources, setDeniedSources] = useState({ camera: false, library: false });
+  const [deniedSources, setDeniedSources] = useState(NO_DENIED_SOURCES);
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn({ source, maxCount, onImported }: ImportRequest) {
@@ -28,8 +30,11 @@ export function usePhotoImport(onBeforePick: () => Promise<void>) {
       const result = await (source === "camera"
         ? photoPicker.takePhoto()
         : photoPicker.choosePhotos(maxCount));
-      setDeniedSources((current) => ({ ...current, [source]: result.status === "denied" }));
-      if (result.status === "denied") return;
+      if (result.status === "denied") {
+        setDeniedSources((current) => ({ ...current, [source]: true }));
+        return;
+      }
+      setDeniedSources(NO_DENIED_SOURCES);
 
       // One at a time, because each decoded photo takes tens of megabytes.
       const failures: unknown[] = [];
