@@ -33,3 +33,16 @@ test("closing a changed form asks before it discards the changes", async ({ page
 
   await expect(page.getByText("No disbursements yet")).toBeVisible();
 });
+
+test("scrolling 6,000 transactions keeps a bounded number of rows mounted", async ({ page }) => {
+  await openPreview(page, "large", "/money");
+  const rows = page.getByRole("button", { name: /running total$/ });
+  await rows.first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText(/^Nov \d+ ·/).first()).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 120_000 });
+
+  expect(await rows.count()).toBeLessThan(80);
+});

@@ -7,6 +7,7 @@ import {
   pressButton,
   test,
 } from "../preview";
+import { enterTransaction } from "../steps";
 
 test("ledgers", async ({ page }) => {
   await openPreview(page, "year", "/money");
@@ -66,4 +67,45 @@ test("new disbursement", async ({ page }) => {
   await page.goto("/money");
   await page.getByText("You have an unsaved").waitFor();
   await captureState(page, "draft-notice");
+});
+
+test("summary", async ({ page }) => {
+  await openPreview(page, "year", "/money");
+  await pressButton(page, "Money summary");
+  await captureScreen(page, "money-summary");
+  await chooseOption(page, "By month");
+  await captureScreen(page, "money-summary-months");
+
+  await openPreview(page, "longest", "/money-summary");
+  await captureScreen(page, "money-summary-longest");
+  await openPreview(page, "empty", "/money-summary");
+  await captureState(page, "money-summary-empty");
+});
+
+test("fast entry", async ({ page }) => {
+  await openPreview(page, "empty", "/money");
+  await enterTransaction(page, {
+    type: "receipt",
+    amount: "2,769",
+    party: "Social Security",
+    category: "Social Security",
+    date: "2026-01-03",
+  });
+  await pressButton(page, /^Social Security/);
+  await pressButton(page, "Repeat monthly");
+  await captureScreen(page, "repeat-monthly");
+
+  await openPreview(page, "year", "/edit/transaction");
+  await fillField(page, "Paid to", "ma");
+  await captureState(page, "transaction-suggestions");
+});
+
+test("missing photo", async ({ page }) => {
+  await openPreview(page, "year", "/money");
+  await page.evaluate(() => window.preview.services.files.remove("documents/records-1/photos"));
+  await page.reload();
+  await pressButton(page, /^Maple Court.*Dec 2/);
+  await captureState(page, "transaction-photo-missing");
+  await pressButton(page, "View photo 1 of 1");
+  await captureState(page, "photo-viewer-missing");
 });

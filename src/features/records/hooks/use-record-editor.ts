@@ -71,7 +71,6 @@ export function useRecordEditor<Values extends FieldValues>(session: EditorSessi
     error: deletion.error ?? saveError,
     writeDraft,
     save,
-    close,
     confirmAndDelete,
   };
 }

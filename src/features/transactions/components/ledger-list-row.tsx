@@ -27,7 +27,7 @@ export function LedgerListRow({ row }: { row: LedgerRow & { runningTotalCents: n
       title={row.party}
       detail={detail}
       maxLineCount={2}
-      accessibilityLabel={`${row.party}, ${amountText}, ${detail}, running total ${runningTotalText}`}
+      accessibilityLabel={`${row.party}, ${detail}, ${amountText}, ${runningTotalText} running total`}
       leading={
         row.voucherFileName ? (
           <PhotoImage fileName={row.voucherFileName} width={38} height={46} />

@@ -21,7 +21,7 @@ import {
 } from "../lib/transaction-schema";
 import { resolveCategory } from "./category-repository";
 
-function selectTransaction(session: Session, id: string): Promise<Transaction | undefined> {
+export function selectTransaction(session: Session, id: string): Promise<Transaction | undefined> {
   return session.select().from(transactions).where(eq(transactions.id, id)).get();
 }
 

@@ -14,16 +14,21 @@ import { useRecordEditor } from "@/features/records/hooks/use-record-editor";
 import { AmountField } from "../components/amount-field";
 import { CategoryField } from "../components/category-field";
 import { PartyField } from "../components/party-field";
+import { RepeatActions } from "../components/repeat-actions";
 import { TypeField } from "../components/type-field";
 import { parsePrefillParams } from "../lib/prefill-params";
 import { TRANSACTION_DEFINITION } from "../lib/transaction-definition";
 import type { TransactionFormValues } from "../lib/transaction-schema";
+
+const VOUCHER_HINT =
+  "A photo of the bill or proof of payment. No bill? Photograph the check, the statement line or a signed note.";
 
 function TransactionForm({ session }: { session: EditorSession<TransactionFormValues> }) {
   const editor = useRecordEditor(session);
   const { form } = editor;
   const { control } = form;
   const type = useWatch({ control, name: "type" });
+  const hasPhotos = useWatch({ control, name: "photos" }).length > 0;
 
   function saveAndAddAnother() {
     editor.save(({ party, date }) =>
@@ -33,6 +38,7 @@ function TransactionForm({ session }: { session: EditorSession<TransactionFormVa
 
   return (
     <RecordEditorFrame editor={editor}>
+      {!session.isNew && !editor.isReadOnly && <RepeatActions editor={editor} />}
       <TypeField form={form} />
       <AmountField control={control} />
       <PartyField form={form} type={type} />
@@ -45,7 +51,7 @@ function TransactionForm({ session }: { session: EditorSession<TransactionFormVa
           control={control}
           name="photos"
           label="Voucher photo"
-          hint="A photo of the bill or proof of payment. No bill? Photograph the check, the statement line or a signed note."
+          hint={hasPhotos ? "For a long bill, add a photo of each page." : VOUCHER_HINT}
           deniedConsequence="this disbursement can’t be saved without its voucher photo"
           onBeforePick={editor.writeDraft}
         />

@@ -1,0 +1,1 @@
+export { MoneySummaryScreen as default } from "@/features/transactions/screens/money-summary-screen";
