@@ -1,0 +1,1 @@
+export { PlansEditScreen as default } from "@/features/report/screens/plans-edit-screen";

@@ -1,0 +1,77 @@
+import { useEffect, useRef, useState } from "react";
+
+import { useQueryClient } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+
+import { showToast } from "@/components/ui/toast";
+import { useStore } from "@/services/services-context";
+import { useForegroundEffect } from "@/services/use-foreground-effect";
+
+import { GenerationCancelledError } from "../lib/cancellation";
+import { type GeneratedReport, type PhotoProgress, generateReport } from "../lib/generate-report";
+import { offerReconciliation } from "../lib/offer-reconciliation";
+import type { WorksheetSections } from "../lib/worksheet";
+
+export type GenerationState =
+  | { status: "idle" }
+  | { status: "running"; progress: PhotoProgress | null }
+  | { status: "failed"; error: unknown }
+  | { status: "finished"; report: GeneratedReport };
+
+/**
+ * Runs one generation at a time. It is not a mutation, because the record editors disable Save
+ * while any mutation is pending, and a PDF with photos can take minutes.
+ */
+export function useReportGeneration(periodId: string, sharePdf: (path: string) => void) {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const [state, setState] = useState<GenerationState>({ status: "idle" });
+  const controllerRef = useRef<AbortController | null>(null);
+  const hasLeftAppRef = useRef(false);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  useForegroundEffect(() => {
+    hasLeftAppRef.current = true;
+  });
+
+  async function runGeneration(sections: WorksheetSections, signal: AbortSignal) {
+    if (await offerReconciliation(store, periodId)) await queryClient.invalidateQueries();
+    hasLeftAppRef.current = false;
+    setState({ status: "running", progress: null });
+    const report = await generateReport(store, {
+      periodId,
+      sections,
+      signal,
+      onProgress: (progress) => setState({ status: "running", progress }),
+    });
+    void store.analytics.track("pdf_generated", 1);
+    setState({ status: "finished", report });
+
+    // The share sheet must not open over another screen, or over the app lock.
+    const [firstPath] = report.paths;
+    if (firstPath && navigation.isFocused() && !hasLeftAppRef.current) sharePdf(firstPath);
+    else showToast("Your PDF is ready on the Report tab");
+  }
+
+  function start(sections: WorksheetSections) {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    void runGeneration(sections, controllerRef.current.signal)
+      .catch((error: unknown) => {
+        const isCancelled = error instanceof GenerationCancelledError;
+        setState(isCancelled ? { status: "idle" } : { status: "failed", error });
+      })
+      .finally(() => {
+        controllerRef.current = null;
+        void queryClient.invalidateQueries();
+      });
+  }
+
+  return {
+    state,
+    start,
+    cancel: () => controllerRef.current?.abort(),
+    dismiss: () => setState({ status: "idle" }),
+  };
+}

@@ -1,0 +1,143 @@
+import { formatNumericDate } from "@/lib/dates";
+import type { TransactionType } from "@/lib/db/schema";
+import { type Currency, formatAmount, sumAmountCents } from "@/lib/money";
+
+import { formatPeriodDates } from "../format-period";
+import {
+  SCHEDULE_TITLES,
+  type ScheduleEntry,
+  type Subtotal,
+  compareCategories,
+  findRepeatedAmounts,
+  sumByCategory,
+  sumByParty,
+} from "../schedules";
+import type { PreviousPeriod, Worksheet } from "../worksheet";
+import { type Html, html, isolateDirection } from "./html";
+import { type Column, getAmountWidth, renderTable } from "./table";
+
+const LABELS = {
+  receipt: {
+    plural: "Receipts",
+    number: "Entry",
+    numbers: "Entries",
+    reference: "Reference",
+    party: "Payer and description",
+    total: "Total receipts",
+  },
+  disbursement: {
+    plural: "Disbursements",
+    number: "Voucher",
+    numbers: "Vouchers",
+    reference: "Check no.",
+    party: "Payee and purpose",
+    total: "Total disbursements",
+  },
+};
+
+interface Schedule {
+  type: TransactionType;
+  entries: ScheduleEntry[];
+  totalCents: number;
+  currency: Currency;
+}
+
+function getTotalCells({ type, totalCents, currency }: Schedule) {
+  const totalText = formatAmount(totalCents, currency);
+  const column: Column = { heading: "Amount", width: getAmountWidth([totalText]), isAmount: true };
+  return { amountColumn: column, total: [LABELS[type].total, totalText] };
+}
+
+function renderEntries(schedule: Schedule): Html[] {
+  const labels = LABELS[schedule.type];
+  const { amountColumn, total } = getTotalCells(schedule);
+  return renderTable({
+    title: SCHEDULE_TITLES[schedule.type],
+    columns: [
+      { heading: labels.number, width: 50 },
+      { heading: "Date", width: 62 },
+      { heading: labels.reference, width: 59 },
+      { heading: labels.party },
+      { heading: "Category", width: 104 },
+      amountColumn,
+    ],
+    rows: schedule.entries.map((entry) => [
+      entry.number,
+      formatNumericDate(entry.date),
+      entry.reference ?? "",
+      entry.description ? [entry.party, entry.description] : entry.party,
+      entry.category,
+      formatAmount(entry.amountCents, schedule.currency),
+    ]),
+    total,
+  });
+}
+
+/** The non-breaking spaces keep "12 × $2,769.00" on one line. */
+function formatRepeatedAmounts(entries: ScheduleEntry[], currency: Currency): string[] {
+  return findRepeatedAmounts(entries).map(
+    ({ party, count, amountCents }) =>
+      `${isolateDirection(party)}: ${count}\u00a0×\u00a0${formatAmount(amountCents, currency)} = ` +
+      formatAmount(count * amountCents, currency),
+  );
+}
+
+function renderSubtotals(schedule: Schedule, heading: string, subtotals: Subtotal[]): Html[] {
+  const labels = LABELS[schedule.type];
+  const { amountColumn, total } = getTotalCells(schedule);
+  return renderTable({
+    title: `${labels.plural} by ${heading.toLowerCase()}`,
+    columns: [{ heading }, { heading: labels.numbers, width: 190 }, amountColumn],
+    rows: subtotals.map(({ name, entries, amountCents }) => [
+      [name, ...formatRepeatedAmounts(entries, schedule.currency)],
+      { unbreakableItems: entries.map((entry) => entry.number) },
+      formatAmount(amountCents, schedule.currency),
+    ]),
+    total,
+  });
+}
+
+function renderComparison(schedule: Schedule, subtotals: Subtotal[], previous: PreviousPeriod) {
+  const { type, totalCents, currency } = schedule;
+  const previousAmounts = previous.categoryAmounts.filter((amount) => amount.type === type);
+  const changes = compareCategories(subtotals, previousAmounts);
+  if (changes.length === 0) return null;
+
+  const formatAmounts = (previousCents: number, currentCents: number) => [
+    formatAmount(previousCents, currency),
+    formatAmount(currentCents, currency),
+    (currentCents > previousCents ? "+" : "") +
+      formatAmount(currentCents - previousCents, currency),
+  ];
+  const totals = formatAmounts(sumAmountCents(previousAmounts), totalCents);
+  const width = Math.max(90, getAmountWidth(totals));
+  return renderTable({
+    title: `${LABELS[type].plural} compared with ${formatPeriodDates(previous.summary.period)}`,
+    columns: [
+      { heading: "Category" },
+      ...["Previous period", "This period", "Change"].map((heading) => ({
+        heading,
+        width,
+        isAmount: true,
+      })),
+    ],
+    rows: changes.map((row) => [
+      row.category,
+      ...formatAmounts(row.previousCents, row.currentCents),
+    ]),
+    total: [LABELS[type].total, ...totals],
+  });
+}
+
+export function renderScheduleSection(worksheet: Worksheet, type: TransactionType): Html {
+  const { schedules, currency, previous } = worksheet;
+  const entries = schedules[type];
+  const schedule = { type, entries, currency, totalCents: sumAmountCents(entries) };
+  const categorySubtotals = sumByCategory(entries);
+  const hasEntries = entries.length > 0;
+
+  return html`${renderEntries(schedule)}
+  ${hasEntries && renderSubtotals(schedule, "Category", categorySubtotals)}
+  ${hasEntries && type === "receipt" && renderSubtotals(schedule, "Payer", sumByParty(entries))}
+  ${previous && renderComparison(schedule, categorySubtotals, previous)}`;
+}
