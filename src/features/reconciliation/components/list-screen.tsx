@@ -14,22 +14,33 @@ interface ListScreenProps<Item> extends Pick<
   FlashListProps<Item>,
   "data" | "keyExtractor" | "renderItem" | "ListEmptyComponent"
 > {
+  heading?: string;
   introduction: string;
   /** Pinned below the list. */
   footer?: ReactNode;
 }
 
 /** The frame of a screen whose list can hold every entry of a period. */
-export function ListScreen<Item>({ introduction, footer, ...listProps }: ListScreenProps<Item>) {
+export function ListScreen<Item>({
+  heading,
+  introduction,
+  footer,
+  ...listProps
+}: ListScreenProps<Item>) {
   return (
     <View style={styles.screen}>
       <FlashList
         {...listProps}
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          <AppText color="textMuted" style={styles.introduction}>
-            {introduction}
-          </AppText>
+          <View style={styles.header}>
+            {heading !== undefined && (
+              <AppText role="heading" variant="title">
+                {heading}
+              </AppText>
+            )}
+            <AppText color="textMuted">{introduction}</AppText>
+          </View>
         }
       />
       {footer ? <View style={screenStyles.footer}>{footer}</View> : null}
@@ -43,5 +54,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingBottom: runtime.insets.bottom,
     backgroundColor: theme.colors.background,
   },
-  introduction: { paddingVertical: theme.spacing.md },
+  header: { gap: theme.spacing.xs, paddingVertical: theme.spacing.md },
 }));

@@ -19,6 +19,7 @@ interface HintContext {
 export interface HintItem {
   key: string;
   title: string;
+  /** Continues `title` after a colon, so it starts in lower case. */
   detail: string;
   href: Href;
 }
@@ -96,7 +97,7 @@ function describeCorrection(cause: EntryHint["cause"], entry: Transaction, conte
     case "swappedDigits":
       return `${formatCents(getCorrectedAmountCents(entry, differenceCents))} in place of ${amountText} would balance.`;
     case "notOnStatement":
-      return `${amountText} equals the difference.`;
+      return `ticking ${amountText} as not yet cleared would balance.`;
   }
 }
 
@@ -157,7 +158,7 @@ export function describeHint(hint: Hint, context: HintContext): HintDescription 
     summary:
       cause === "afterStatement"
         ? `${countText} after the statement date add up to the difference.`
-        : `${countText} could each explain the difference.`,
+        : `${countText} could each explain it.`,
     href: { pathname: "/reconcile/hint", params: { cause } },
   };
 }

@@ -46,7 +46,8 @@ function HintList({ data }: { data: ReconciliationData }) {
   const { question, advice, items } = describeHint(hint, { period, differenceCents, formatCents });
   return (
     <ListScreen
-      introduction={`${question} ${advice}`}
+      heading={question}
+      introduction={advice}
       data={items}
       keyExtractor={(item) => item.key}
       renderItem={({ item }) => (

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { sql } from "drizzle-orm";
 
 import { closePeriod } from "@/features/periods/repositories/period-status-repository";
 import { getPeriodSummary } from "@/features/periods/repositories/period-summary-repository";
@@ -74,6 +75,22 @@ test("asks before leaving with a balance that cannot be read", async () => {
 
   expect(screen.getByLabelText("Statement balance")).toHaveDisplayValue("1.234");
   expect(screen.getByText(/^Type an amount like/)).toBeOnTheScreen();
+});
+
+test("keeps the typed balance on screen when storage is full", async () => {
+  await openReconcile();
+  await context.store.database.write((session) =>
+    session.run(
+      sql`CREATE TRIGGER fail_update BEFORE UPDATE ON periods BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+    ),
+  );
+  await fillField("Statement balance", "990");
+
+  await goBack();
+  await press("Keep editing");
+
+  expect(screen.getByLabelText("Statement balance")).toHaveDisplayValue("990");
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
 });
 
 test("keeps a period reconciled when the same balance is typed again", async () => {

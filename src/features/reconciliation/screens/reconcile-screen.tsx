@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { type Href, router } from "expo-router";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { FormScreen } from "@/components/form/form-screen";
 import { Button } from "@/components/ui/button";
@@ -31,6 +32,7 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
   const { control, balanceCents, date, saveError, runAfterSave } = useStatementForm(data);
   const marking = useStoreMutation(markPeriodReconciled, "period_reconciled");
   const closing = useClosePeriod();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const { differenceCents } = computeReconciliation({
     ...summary,
@@ -62,13 +64,16 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
           onPress={() => runAfterSave(markReconciled)}
         />
       )}
-      <Button
-        label="Close period"
-        icon="lock-closed-outline"
-        variant="plain"
-        isDisabled={closing.isPending}
-        onPress={() => runAfterSave(() => closing.confirmAndClose(period.id))}
-      />
+      {/* A second button above the keyboard would cover the difference on a small phone. */}
+      {!isKeyboardVisible && (
+        <Button
+          label="Close period"
+          icon="lock-closed-outline"
+          variant="plain"
+          isDisabled={closing.isPending}
+          onPress={() => runAfterSave(() => closing.confirmAndClose(period.id))}
+        />
+      )}
     </>
   );
 
