@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 
 import { MODAL_OPTIONS, STACK_OPTIONS } from "@/components/navigation/stack-options";
+import { ReminderEffects } from "@/features/periods/components/reminder-effects";
 import { useOptionalSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
 
 export function MainStack() {
@@ -8,12 +9,15 @@ export function MainStack() {
   if (!useOptionalSelectedPeriod()) return null;
 
   return (
-    <Stack
-      screenOptions={({ route }) =>
-        route.name.startsWith("edit/") ? MODAL_OPTIONS : STACK_OPTIONS
-      }
-    >
-      <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Home" }} />
-    </Stack>
+    <>
+      <ReminderEffects />
+      <Stack
+        screenOptions={({ route }) =>
+          route.name.startsWith("edit/") ? MODAL_OPTIONS : STACK_OPTIONS
+        }
+      >
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Home" }} />
+      </Stack>
+    </>
   );
 }

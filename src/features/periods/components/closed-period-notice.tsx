@@ -1,22 +1,19 @@
+import type { ComponentProps } from "react";
+
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Notice } from "@/components/ui/notice";
-import { useServices } from "@/services/services-context";
-import { useStoreMutation } from "@/services/store-queries";
 
-import { reopenPeriod } from "../repositories/period-status-repository";
+import { useReopenPeriod } from "../hooks/use-reopen-period";
 
-export function ClosedPeriodNotice({ periodId }: { periodId: string }) {
-  const { dialogs } = useServices();
-  const reopening = useStoreMutation(reopenPeriod, "period_reopened");
+export type NoticeActions = NonNullable<ComponentProps<typeof Notice>["actions"]>;
 
-  async function confirmAndReopen() {
-    const isConfirmed = await dialogs.confirm({
-      title: "Reopen this period?",
-      message: "Its records can then be changed, and may no longer match a report you have filed.",
-      confirmLabel: "Reopen period",
-    });
-    if (isConfirmed) await reopening.run(periodId);
-  }
+interface ClosedPeriodNoticeProps {
+  periodId: string;
+  extraActions?: NoticeActions;
+}
+
+export function ClosedPeriodNotice({ periodId, extraActions = [] }: ClosedPeriodNoticeProps) {
+  const { confirmAndReopen, error } = useReopenPeriod();
 
   return (
     <>
@@ -24,9 +21,12 @@ export function ClosedPeriodNotice({ periodId }: { periodId: string }) {
         tone="neutral"
         icon="lock-closed"
         message="This period is closed, so its records can’t be changed."
-        actions={[{ label: "Reopen", onPress: () => void confirmAndReopen() }]}
+        actions={[
+          { label: "Reopen", onPress: () => void confirmAndReopen(periodId) },
+          ...extraActions,
+        ]}
       />
-      <ErrorNotice error={reopening.error} />
+      <ErrorNotice error={error} />
     </>
   );
 }

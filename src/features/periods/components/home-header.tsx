@@ -8,15 +8,16 @@ import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { useWard } from "@/features/ward/hooks/use-ward";
 
+import { HomeNotice } from "./home-notice";
 import { PeriodCard } from "./period-card";
 
-/** The notices under the period card that come from features which this one cannot import. */
+/** A notice from a feature that this one cannot import. It shows when no other notice does. */
 export const HomeNoticesContext = createContext<ReactNode>(null);
 
 /** The header of all five tabs. */
 export function HomeHeader({ title }: { title: string }) {
   const ward = useWard();
-  const notices = use(HomeNoticesContext);
+  const fallbackNotice = use(HomeNoticesContext);
 
   return (
     <View style={styles.header}>
@@ -41,7 +42,7 @@ export function HomeHeader({ title }: { title: string }) {
         />
       </View>
       <PeriodCard />
-      {notices}
+      <HomeNotice fallback={fallbackNotice} />
     </View>
   );
 }

@@ -9,7 +9,13 @@ import type { CalendarDate } from "@/lib/dates";
 import type { PeriodFormValues } from "../lib/period-schema";
 import { suggestEndDate } from "../lib/period-suggestions";
 
-export function PeriodFields({ form }: { form: UseFormReturn<PeriodFormValues> }) {
+interface PeriodFieldsProps {
+  form: UseFormReturn<PeriodFormValues>;
+  /** False keeps the end date as it is when the start date changes. */
+  shouldSuggestEndDate?: boolean;
+}
+
+export function PeriodFields({ form, shouldSuggestEndDate = true }: PeriodFieldsProps) {
   const { control } = form;
   const { currency } = useSettings();
   const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
@@ -28,7 +34,7 @@ export function PeriodFields({ form }: { form: UseFormReturn<PeriodFormValues> }
           control={control}
           name="startDate"
           label="Start date"
-          onDateChange={updateSuggestedEndDate}
+          onDateChange={shouldSuggestEndDate ? updateSuggestedEndDate : undefined}
         />
         <DateField control={control} name="endDate" label="End date" initialDate={startDate} />
       </FieldPair>

@@ -8,7 +8,7 @@ import { useStoreMutation } from "@/services/store-queries";
 import { createCloseConfirmation, createNextPeriodOffer } from "../lib/close-confirmations";
 import { closePeriod } from "../repositories/period-status-repository";
 import { getNextPeriod, getPeriodSummary } from "../repositories/period-summary-repository";
-import { returnToHome, useSwitchPeriod } from "./use-switch-period";
+import { useSwitchPeriod } from "./use-switch-period";
 
 export function useClosePeriod() {
   const store = useStore();
@@ -29,7 +29,7 @@ export function useClosePeriod() {
       const offer = createNextPeriodOffer(nextPeriod, summary.endingBalanceCents, currency);
       if (!(await store.dialogs.confirm(offer))) return;
       if (!nextPeriod) router.navigate("/edit/period");
-      else if (await switching.switchPeriod(nextPeriod)) returnToHome();
+      else if (await switching.switchPeriod(nextPeriod)) router.dismissAll();
     },
   });
 

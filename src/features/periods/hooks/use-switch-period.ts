@@ -1,17 +1,9 @@
-import { router } from "expo-router";
-
 import { showToast } from "@/components/ui/toast";
 import { formatDateRange } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
 import { useStoreMutation } from "@/services/store-queries";
 
 import { setSelectedPeriod } from "../repositories/period-repository";
-
-/** Closes every screen above the tabs. A screen that a link opened has no tabs beneath it. */
-export function returnToHome(): void {
-  if (router.canDismiss()) router.dismissAll();
-  else router.replace("/");
-}
 
 export function useSwitchPeriod() {
   const selection = useStoreMutation(setSelectedPeriod);

@@ -24,3 +24,18 @@ export function getElapsedFraction(period: Period, today: CalendarDate): number 
     countDaysBetween(period.startDate, today) / countDaysBetween(period.startDate, period.endDate)
   );
 }
+
+export function hasPeriodEnded(period: Period, today: CalendarDate): boolean {
+  return today > period.endDate;
+}
+
+/** `previousEndingBalanceCents` is null for the first period. */
+export function hasBalanceMismatch(
+  period: Period,
+  previousEndingBalanceCents: number | null,
+): previousEndingBalanceCents is number {
+  return (
+    previousEndingBalanceCents !== null &&
+    previousEndingBalanceCents !== period.beginningBalanceCents
+  );
+}

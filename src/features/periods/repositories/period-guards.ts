@@ -18,7 +18,7 @@ export async function selectWritablePeriod(session: Session, periodId: string): 
   return period;
 }
 
-/** The last step of every such write. It outdates the period's PDF and the latest backup. */
+/** The last step of a write to printed content. It outdates the period's PDF and the backup. */
 export async function markPeriodChanged(session: Session, periodId: string): Promise<void> {
   await session
     .update(periods)

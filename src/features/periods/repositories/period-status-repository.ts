@@ -1,10 +1,12 @@
+/** A status change keeps `periods.revision`, so closing a period does not outdate its PDF. */
 import { eq } from "drizzle-orm";
 
+import { incrementRecordsRevision } from "@/features/preferences/repositories/settings-repository";
 import { periods } from "@/lib/db/schema";
 import { PeriodNotBalancedError } from "@/lib/errors";
 import { type Store, getTimestamp } from "@/services/store";
 
-import { markPeriodChanged, selectPeriod, selectWritablePeriod } from "./period-guards";
+import { selectPeriod, selectWritablePeriod } from "./period-guards";
 import { selectPeriodSummary } from "./period-summary-repository";
 
 export function markPeriodReconciled(store: Store, periodId: string): Promise<void> {
@@ -15,7 +17,7 @@ export function markPeriodReconciled(store: Store, periodId: string): Promise<vo
     if (differenceCents !== 0) throw new PeriodNotBalancedError(periodId);
 
     await session.update(periods).set({ status: "reconciled" }).where(eq(periods.id, periodId));
-    await markPeriodChanged(session, periodId);
+    await incrementRecordsRevision(session);
   });
 }
 
@@ -26,7 +28,7 @@ export function closePeriod(store: Store, periodId: string): Promise<void> {
       .update(periods)
       .set({ status: "closed", closedAt: getTimestamp(store) })
       .where(eq(periods.id, periodId));
-    await markPeriodChanged(session, periodId);
+    await incrementRecordsRevision(session);
   });
 }
 
@@ -38,6 +40,6 @@ export function reopenPeriod(store: Store, periodId: string): Promise<void> {
       .update(periods)
       .set({ status: "open", closedAt: null })
       .where(eq(periods.id, periodId));
-    await markPeriodChanged(session, periodId);
+    await incrementRecordsRevision(session);
   });
 }

@@ -100,6 +100,16 @@ export function getPeriodSummary(store: Store, periodId: string): Promise<Period
   );
 }
 
+export async function getPreviousEndingBalanceCents(
+  store: Store,
+  period: Period,
+): Promise<number | null> {
+  const summary = await store.database.read((session) =>
+    selectPreviousPeriodSummary(session, period),
+  );
+  return summary?.endingBalanceCents ?? null;
+}
+
 /** The earliest period that starts after `period`, or null for the latest period. */
 export async function getNextPeriod(store: Store, period: Period): Promise<Period | null> {
   const nextPeriod = await store.database.read((session) =>

@@ -1,0 +1,84 @@
+import { captureScreen, captureState } from "../capture";
+import {
+  changePreviewState,
+  chooseOption,
+  fillField,
+  openPreview,
+  pickValue,
+  pressButton,
+  test,
+} from "../preview";
+
+test("list, editor and notices", async ({ page }) => {
+  await openPreview(page, "year", "/money");
+  await changePreviewState(page, { date: "2027-01-10" });
+  await page.getByText("This period ended on").waitFor();
+  await captureScreen(page, "home-period-ended");
+
+  await pressButton(page, /^Periods:/);
+  await pressButton(page, /^Dates and balance/);
+  await captureScreen(page, "period-edit");
+  await pickValue(page, "End date", "2026-10-31");
+  await pressButton(page, "Save period");
+  await captureState(page, "period-edit-records-outside");
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard");
+
+  await pressButton(page, "Close period");
+  await captureState(page, "period-close-confirmation");
+  await pressButton(page, "Close anyway");
+  await page.getByText("Period closed").waitFor();
+  await captureState(page, "period-next-offer");
+  await pressButton(page, "Start next period");
+  await captureScreen(page, "period-next");
+  await pickValue(page, "Report due date", "2028-03-01");
+  await fillField(page, "Beginning balance", "18,000.00");
+  await pressButton(page, "Start period");
+  await captureScreen(page, "home-balance-mismatch");
+
+  await pressButton(page, /^Periods:/);
+  await captureState(page, "periods-balance-mismatch");
+  await pressButton(page, "Update balance");
+  await pressButton(page, "Update");
+  await captureScreen(page, "periods");
+  await pressButton(page, "Delete period");
+  await captureState(page, "period-delete-confirmation");
+  await pressButton(page, "Cancel");
+  await pressButton(page, /^Dates and balance/);
+  await captureState(page, "period-edit-closed");
+  await pressButton(page, "Close");
+
+  await chooseOption(page, /^Jan 1 – Dec 31, 2026/);
+  await captureScreen(page, "home-period-closed");
+});
+
+test("longest values", async ({ page }) => {
+  await openPreview(page, "longest", "/periods");
+  await captureScreen(page, "periods-longest");
+});
+
+test("reminder", async ({ page }) => {
+  await openPreview(page, "empty", "/periods");
+  await pressButton(page, "Reminder: Not set");
+  await captureScreen(page, "reminder");
+  await fillField(page, "Days before", "90");
+  await pressButton(page, "Save reminder");
+  await captureState(page, "reminder-error");
+
+  await changePreviewState(page, { date: "2027-01-10", areNotificationsAllowed: false });
+  await fillField(page, "Days before", "60");
+  await captureState(page, "reminder-past");
+  await fillField(page, "Days before", "7");
+  await pressButton(page, "Save reminder");
+  await captureScreen(page, "reminder-notifications-off");
+  await changePreviewState(page, { areNotificationsAllowed: true });
+  await captureState(page, "reminder-scheduled");
+
+  await pressButton(page, "Close");
+  await pressButton(page, "Close period");
+  await pressButton(page, "Close anyway");
+  await pressButton(page, "Not now");
+  await page.goto("/edit/reminder");
+  await page.getByText("Report due").waitFor();
+  await captureState(page, "reminder-closed");
+});

@@ -1,0 +1,1 @@
+export { PeriodEditScreen as default } from "@/features/periods/screens/period-edit-screen";

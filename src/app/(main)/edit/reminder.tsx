@@ -1,0 +1,1 @@
+export { ReminderEditScreen as default } from "@/features/periods/screens/reminder-edit-screen";

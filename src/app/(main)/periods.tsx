@@ -1,0 +1,1 @@
+export { PeriodListScreen as default } from "@/features/periods/screens/period-list-screen";
