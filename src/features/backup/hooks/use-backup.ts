@@ -1,0 +1,37 @@
+import { useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
+
+import { useStoreMutation } from "@/services/store-queries";
+
+import { type Backup, createBackup, shareBackup } from "../repositories/backup-repository";
+import { useProgress } from "./use-progress";
+
+export function useBackup() {
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [progress, setProgress] = useProgress();
+  const creation = useStoreMutation((store) => createBackup(store, setProgress), "backup_created");
+  const sharing = useStoreMutation(shareBackup);
+  // Once the user has left, an unprompted share sheet could open above the app lock.
+  const hasUserLeftRef = useRef(false);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => {
+      hasUserLeftRef.current = true;
+    });
+    return () => {
+      hasUserLeftRef.current = true;
+      subscription.remove();
+    };
+  }, []);
+
+  async function createAndShare() {
+    hasUserLeftRef.current = false;
+    setProgress(0);
+    const outcome = await creation.run();
+    if (!outcome.isSuccess) return;
+    setBackup(outcome.result);
+    if (!hasUserLeftRef.current) await sharing.run(outcome.result);
+  }
+
+  return { backup, progress, creation, sharing, createAndShare };
+}
