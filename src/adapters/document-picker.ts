@@ -7,13 +7,12 @@ import { File } from "expo-file-system";
 import type { DocumentPicker } from "@/services/document-picker";
 import { CACHE_DIRECTORY, type FileStore } from "@/services/file-store";
 
-const PICKED_DIRECTORY = `${CACHE_DIRECTORY}/picked`;
+import { prepareFile } from "./file-store";
 
 export function createDocumentPicker(files: FileStore): DocumentPicker {
   async function importFile(source: File, path: string): Promise<number> {
     try {
-      await files.createDirectory(PICKED_DIRECTORY);
-      await source.copy(new File(files.getUri(path)));
+      await source.copy(prepareFile(path));
       return await files.getByteCount(path);
     } catch (error) {
       await files.remove(path);
@@ -29,7 +28,7 @@ export function createDocumentPicker(files: FileStore): DocumentPicker {
       if (!asset) return null;
 
       const source = new File(asset.uri);
-      const path = `${PICKED_DIRECTORY}/${randomUUID()}`;
+      const path = `${CACHE_DIRECTORY}/picked/${randomUUID()}`;
       // An Android provider can omit the size, which is then known only after the copy.
       const reportedByteCount = asset.size ?? 0;
       try {

@@ -1,6 +1,7 @@
 import { isDatabaseIntact } from "@/features/backup/repositories/backup-database";
 import { getFormPhotos, selectDrafts } from "@/features/drafts/repositories/draft-repository";
 import { getPhotoPath } from "@/features/photos/repositories/photo-files";
+import { deleteUnreferencedReports } from "@/features/report/repositories/report-repository";
 import type { Session } from "@/lib/db/database";
 import { photos } from "@/lib/db/schema";
 import { CACHE_DIRECTORY, type FileStore } from "@/services/file-store";
@@ -35,12 +36,13 @@ async function removeUnreferencedPhotos(store: Store): Promise<void> {
 }
 
 /**
- * Deletes unreferenced photos and superseded record sets. It must start before a form can import
- * a photo, and can finish in the background. Never rejects: the next launch repeats it.
+ * Deletes unreferenced photos and PDFs, and superseded record sets. It must start before a form
+ * can import a photo, and can finish in the background. Never rejects: the next launch repeats it.
  */
 export async function removeUnreferencedFiles(store: Store): Promise<void> {
   await Promise.allSettled([
     removeUnreferencedPhotos(store),
+    deleteUnreferencedReports(store),
     removeSupersededRecordSets(store.files),
   ]);
 }
