@@ -82,6 +82,11 @@ module.exports = defineConfig([
     files: ["**/*.{js,cjs}"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
+  {
+    // pdf-lib is large, so it is evaluated on first use and not at start-up.
+    files: ["src/features/report/lib/pdf-volume.ts"],
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["^@cantoo/pdf-lib$"] }] },
+  },
   ...IMPORT_ORDER.map((directory, index) =>
     restrictImports(directory, ["adapters", ...IMPORT_ORDER.slice(0, index)]),
   ),

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 
 import { DOCUMENTS_DIRECTORY, type FileStore } from "@/services/file-store";
 
@@ -38,7 +39,8 @@ export function createFileStore(): FileStore {
     exists: async (path) => resolveExisting(path) !== undefined,
     async list(path) {
       const directory = resolveDirectory(path);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+      // Directory.list is synchronous and creates a native object for each of thousands of photos.
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
     getByteCount: async (path) => resolveFile(path).size,
     getFreeByteCount: async () => Paths.availableDiskSpace,

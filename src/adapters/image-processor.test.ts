@@ -34,7 +34,7 @@ test("moves the encoded JPEG to outputPath", async () => {
 
   await createImageProcessor().writeJpeg(REQUEST);
 
-  expect(await files.list("documents/photos")).toEqual(["a.jpg"]);
+  expect(await files.exists("documents/photos/a.jpg")).toBe(true);
 });
 
 test("limits both edges to maxEdge", async () => {
