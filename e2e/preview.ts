@@ -25,7 +25,7 @@ export const test = baseTest.extend({
 
 export async function openPreview(page: Page, sample: SampleName, path = "/"): Promise<void> {
   await page.goto(`${path}${path.includes("?") ? "&" : "?"}sample=${sample}`);
-  await page.getByRole("button").first().waitFor({ timeout: 120_000 });
+  await page.locator("#root").getByRole("heading").first().waitFor({ timeout: 90_000 });
 }
 
 export function changePreviewState(page: Page, changes: Partial<PreviewState>): Promise<void> {

@@ -21,20 +21,19 @@ declare global {
   }
 }
 
-/** Loads the sample that the `sample` query parameter names, and removes the parameter. */
-async function loadRequestedSample(services: PreviewServices): Promise<void> {
-  const url = new URL(location.href);
-  const name = url.searchParams.get("sample");
-  if (!isSampleName(name)) return;
-  await loadSample(services, name);
-  url.searchParams.delete("sample");
-  history.replaceState(null, "", url);
-}
-
 export async function startPreview(): Promise<void> {
   const services = await createPreviewServices();
   applyPreviewState(services, getPreviewState());
-  await loadRequestedSample(services);
+
+  const url = new URL(location.href);
+  const sampleName = url.searchParams.get("sample");
+  if (isSampleName(sampleName)) {
+    await loadSample(services, sampleName);
+    // The router has already read the address, so only a new page load drops the parameter.
+    url.searchParams.delete("sample");
+    location.replace(url);
+    return;
+  }
 
   function changeState(changes: Partial<PreviewState>) {
     updatePreviewState(changes);
