@@ -16,7 +16,7 @@ interface HintContext {
 }
 
 /** One thing to check, and the screen on which it can be corrected. */
-export interface HintItem {
+interface HintItem {
   key: string;
   title: string;
   /** Continues `title` after a colon, so it starts in lower case. */

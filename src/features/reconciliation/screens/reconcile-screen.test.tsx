@@ -105,6 +105,16 @@ test("keeps a period reconciled when the same balance is typed again", async () 
   expect((await readPeriod()).status).toBe("reconciled");
 });
 
+test("leads from a reconciled period to the Report tab", async () => {
+  await openReconcile();
+  await fillField("Statement balance", "1000");
+  await press("Mark reconciled");
+
+  await press("Go to the report");
+
+  expect(screen.getByRole("button", { name: "Generate PDF" })).toBeOnTheScreen();
+});
+
 test("asks for the last day's balance when the statement is dated after the period", async () => {
   await openReconcile();
 
