@@ -26,6 +26,25 @@
       [role="dialog"] input {
         outline: none;
       }
+      /* Gives react-native-web's switch the shape of a phone's: its track, then its thumb. */
+      div:has(> input[role="switch"]) {
+        width: 50px !important;
+        height: 30px !important;
+      }
+      div:has(> input[role="switch"]) > div:nth-child(1) {
+        height: 100%;
+        border-radius: 15px !important;
+      }
+      div:has(> input[role="switch"]) > div:nth-child(2) {
+        width: 24px !important;
+        height: 24px !important;
+        margin-inline: 3px !important;
+        background: white !important;
+        box-shadow: 0 1px 2px #0004 !important;
+      }
+      div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+        margin-inline: -27px 0 !important;
+      }
       #controls {
         display: none;
       }

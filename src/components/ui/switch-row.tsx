@@ -4,6 +4,9 @@ import { useUnistyles } from "react-native-unistyles";
 
 import { ListRow } from "./list-row";
 
+/** Extends the system switch, which is about 30 points tall, to the minimum target size. */
+const SWITCH_HIT_SLOP = 8;
+
 interface SwitchRowProps {
   title: string;
   detail?: string;
@@ -30,6 +33,7 @@ export function SwitchRow({
       trailing={
         <Switch
           aria-label={title}
+          hitSlop={SWITCH_HIT_SLOP}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}
