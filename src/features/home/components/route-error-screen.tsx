@@ -1,10 +1,19 @@
+import { use, useEffect } from "react";
+
 import { type ErrorBoundaryProps } from "expo-router";
 
 import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { StoreContext } from "@/services/services-context";
 
-export function RouteErrorScreen({ retry }: ErrorBoundaryProps) {
+export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
+  // Undefined in the root route's boundary, which renders outside StoreGate.
+  const analytics = use(StoreContext)?.analytics;
+  useEffect(() => {
+    void analytics?.track("screen_crashed", 1);
+  }, [analytics, error]);
+
   return (
     <Screen hasHeader={false}>
       <EmptyState
