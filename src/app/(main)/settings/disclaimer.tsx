@@ -1,0 +1,1 @@
+export { DisclaimerReviewScreen as default } from "@/features/settings/screens/disclaimer-review-screen";

@@ -1,0 +1,1 @@
+export { WardEditScreen as default } from "@/features/settings/screens/ward-edit-screen";

@@ -1,0 +1,1 @@
+export { deferLink as redirectSystemPath } from "@/features/app-lock/lib/link-guard";

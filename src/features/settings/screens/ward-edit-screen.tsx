@@ -1,0 +1,30 @@
+import { Stack } from "expo-router";
+
+import { FormScreen } from "@/components/form/form-screen";
+import { useDiscardGuard } from "@/components/form/use-discard-guard";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { showToast } from "@/components/ui/toast";
+import { WardFields } from "@/features/ward/components/ward-fields";
+import { useWardForm } from "@/features/ward/hooks/use-ward-form";
+
+export function WardEditScreen() {
+  const { form, submit, hasChanges, isSaving, saveError } = useWardForm();
+  const leaveScreen = useDiscardGuard(hasChanges);
+
+  function handleSaved() {
+    leaveScreen();
+    showToast("Ward details saved");
+  }
+
+  return (
+    <FormScreen
+      error={saveError}
+      footer={<Button label="Save changes" isBusy={isSaving} onPress={() => submit(handleSaved)} />}
+    >
+      <Stack.Screen options={{ title: "Ward details" }} />
+      <AppText color="textMuted">These details go on the worksheet’s cover.</AppText>
+      <WardFields control={form.control} />
+    </FormScreen>
+  );
+}
