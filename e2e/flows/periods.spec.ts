@@ -19,7 +19,8 @@ test("a whole year: record, reconcile, close, start the next, reopen the first",
     party: "Corner Pharmacy",
     category: "Medical",
   } as const;
-  const getButton = (name: string | RegExp) => page.getByRole("button", { name, exact: true });
+  const getButton = (name: string | RegExp) =>
+    page.getByRole("button", { name, exact: true }).last();
 
   await test.step("record", async () => {
     await openPreview(page, "none");
@@ -70,7 +71,7 @@ test("a whole year: record, reconcile, close, start the next, reopen the first",
     await pressButton(page, "Update balance");
     await pressButton(page, "Update");
     await expect(getButton("Update balance")).toBeHidden();
-    await expect(page.getByText("$1,070.00", { exact: true })).toBeVisible();
+    await expect(page.getByText("$1,070.00", { exact: true }).last()).toBeVisible();
   });
 });
 

@@ -69,7 +69,7 @@ export function PeriodListCard({ entry, isSelected, onSelect }: PeriodListCardPr
         )}
         <ListRow
           title="Dates and balance"
-          detail={`${formatAmount(period.beginningBalanceCents)} to ${formatAmount(endingBalanceCents)}`}
+          detail={`Beginning ${formatAmount(period.beginningBalanceCents)}\nEnding ${formatAmount(endingBalanceCents)}`}
           leading={<Icon name="calendar-outline" color="primary" />}
           onPress={() => router.navigate({ pathname: "/edit/period", params: { id: period.id } })}
         />

@@ -86,7 +86,7 @@ function ReminderForm({ period }: { period: Period }) {
             control={control}
             name="daysBefore"
             label="Days before"
-            hint="From 1 to 60."
+            placeholder="1 to 60"
             keyboardType="number-pad"
             isLast
           />
