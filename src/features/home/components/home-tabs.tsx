@@ -2,7 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useUnistyles } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
-import { DraftNotice } from "@/features/drafts/components/draft-notice";
+import { BackupNotice } from "@/features/backup/components/backup-notice";
 import { HomeNoticesContext } from "@/features/periods/components/home-header";
 import { fonts } from "@/styles/tokens";
 
@@ -20,7 +20,7 @@ export function HomeTabs() {
   const { theme, rt } = useUnistyles();
 
   return (
-    <HomeNoticesContext value={<DraftNotice />}>
+    <HomeNoticesContext value={<BackupNotice />}>
       <Tabs
         screenOptions={{
           headerShown: false,
