@@ -11,13 +11,13 @@ import { useWard } from "@/features/ward/hooks/use-ward";
 import { HomeNotice } from "./home-notice";
 import { PeriodCard } from "./period-card";
 
-/** A notice from a feature that this one cannot import. It shows when no other notice does. */
+/** A notice from a feature that this one cannot import. */
 export const HomeNoticesContext = createContext<ReactNode>(null);
 
 /** The header of all five tabs. */
 export function HomeHeader({ title }: { title: string }) {
   const ward = useWard();
-  const fallbackNotice = use(HomeNoticesContext);
+  const externalNotice = use(HomeNoticesContext);
 
   return (
     <View style={styles.header}>
@@ -42,7 +42,8 @@ export function HomeHeader({ title }: { title: string }) {
         />
       </View>
       <PeriodCard />
-      <HomeNotice fallback={fallbackNotice} />
+      <HomeNotice />
+      {externalNotice}
     </View>
   );
 }

@@ -80,3 +80,11 @@ test("a beginning balance that differs from the previous ending balance updates 
   expect(screen.queryByText(MISMATCH_MESSAGE)).not.toBeOnTheScreen();
   expect((await getPeriod({ ...context, periodId })).beginningBalanceCents).toBe(125_000);
 });
+
+test("a closed period's notice does not hide the backup suggestion", async () => {
+  await closePeriod(context.store, context.periodId);
+
+  await renderApp(context.services, "/money");
+
+  expect(screen.getByRole("button", { name: "Back up now" })).toBeOnTheScreen();
+});

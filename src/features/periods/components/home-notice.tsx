@@ -1,5 +1,3 @@
-import type { ReactNode } from "react";
-
 import { router } from "expo-router";
 
 import { Notice } from "@/components/ui/notice";
@@ -21,8 +19,8 @@ import {
 import { BalanceMismatchNotice } from "./balance-mismatch-notice";
 import { ClosedPeriodNotice } from "./closed-period-notice";
 
-/** Shows one notice at most: the most urgent, or else `fallback`. */
-export function HomeNotice({ fallback }: { fallback: ReactNode }) {
+/** Shows one notice at most: the most urgent. */
+export function HomeNotice() {
   const { period } = useSelectedPeriod();
   const hasEnded = hasPeriodEnded(period, useToday());
   const { switchPeriod, error } = useSwitchPeriod();
@@ -65,5 +63,5 @@ export function HomeNotice({ fallback }: { fallback: ReactNode }) {
       />
     );
   }
-  return fallback;
+  return null;
 }
