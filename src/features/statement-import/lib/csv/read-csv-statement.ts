@@ -1,0 +1,80 @@
+import { groupBy } from "@/lib/group-by";
+
+import { isBankDate } from "../bank-dates";
+import { getDateRange, reverseSigns } from "../bank-statement";
+import type { Answers, StatementReading } from "../statement-reading";
+import type { CsvTable, TableRecord } from "./csv-table";
+import { detectColumns } from "./detect-columns";
+import { detectDateOrder } from "./detect-date-order";
+import { detectSign } from "./detect-sign";
+import { getCell } from "./read-amounts";
+import { findColumnIndexes, readCsvRows } from "./read-csv-rows";
+import { listVerifiedBalances } from "./running-balance";
+
+/** A record that names no account, or whose cells are unreliable, belongs to every account. */
+function splitAccounts(table: CsvTable) {
+  const accountIndexes = findColumnIndexes(table, ["account"]);
+  function getAccountName({ cells, accountTitle, isAligned }: TableRecord): string {
+    if (!isAligned || !cells.some(isBankDate)) return "";
+    const parts = [accountTitle, ...accountIndexes.map((index) => getCell(cells, index))];
+    return parts.filter(Boolean).join(" ");
+  }
+  const recordNames = table.records.map(getAccountName);
+  const names = [...groupBy(recordNames, (name) => name.toLowerCase()).values()]
+    .map(([name = ""]) => name)
+    .filter(Boolean);
+
+  return {
+    names,
+    selectRecords(accountIndex: number) {
+      const keys = ["", names[accountIndex]?.toLowerCase()];
+      return table.records.filter((_, index) => keys.includes(recordNames[index]?.toLowerCase()));
+    },
+  };
+}
+
+export function readCsvStatement(table: CsvTable, answers: Answers): StatementReading {
+  const detectedColumns = detectColumns(table);
+  const columns = { ...detectedColumns.columns, ...answers.columns };
+  const detectedOrder = detectDateOrder(
+    table.records.map(({ cells }) => getCell(cells, columns.date)),
+  );
+  const dateOrder = answers.dateOrder ?? detectedOrder.order;
+  const accounts = splitAccounts(table);
+  const accountIndex = answers.accountIndex ?? 0;
+
+  const { rows: writtenRows, skippedRows } = readCsvRows(
+    table,
+    accounts.selectRecords(accountIndex),
+    { columns, dateOrder },
+  );
+  const detectedSign = detectSign(table, columns, writtenRows);
+  const isSignReversed = answers.isSignReversed ?? detectedSign.isReversed;
+  const rows = isSignReversed ? reverseSigns(writtenRows) : writtenRows;
+
+  return {
+    statement: {
+      rows,
+      skippedRows,
+      dateRange: getDateRange(rows.map(({ date }) => date)),
+      balances: listVerifiedBalances(rows),
+      hasRunningBalances: true,
+    },
+    accountNames: accounts.names,
+    accountIndex,
+    isSignReversed,
+    layout: {
+      columns,
+      columnNames: table.columnNames,
+      sampleRows: table.sampleRows,
+      dateOrder,
+      dateExample: detectedOrder.example,
+    },
+    isAmbiguous: {
+      accountIndex: accounts.names.length > 1,
+      columns: detectedColumns.isAmbiguous,
+      dateOrder: detectedOrder.isAmbiguous,
+      isSignReversed: detectedSign.isAmbiguous,
+    },
+  };
+}

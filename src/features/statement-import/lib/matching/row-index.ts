@@ -1,0 +1,55 @@
+import { groupByKeys } from "../collections";
+import type { RowItem } from "./match-items";
+
+/** A guardian can date an entry after the bank does, and benefits arrive before a holiday. */
+export const MAX_EARLY_DAYS = 7;
+const MAX_CANDIDATE_COUNT = 16;
+
+export interface RowIndex<Key> {
+  /** Returns rows under `key` from MAX_EARLY_DAYS before `day` to `maxDelayDays` after it. */
+  findRows(key: Key, day: number, maxDelayDays: number): { rows: RowItem[]; isPartial: boolean };
+}
+
+const NO_ROWS = { rows: [], isPartial: false };
+
+/** The index of the first row on or after `day`. */
+function findDayIndex(rows: RowItem[], day: number): number {
+  let low = 0;
+  let high = rows.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((rows[middle]?.day ?? day) < day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** `rows` must be sorted by day, and lookups must come in day order. */
+export function createRowIndex<Key>(
+  rows: RowItem[],
+  getKeys: (row: RowItem) => Key[],
+): RowIndex<Key> {
+  const groups = groupByKeys(rows, getKeys);
+  const cursors = new Map<Key, number>();
+
+  function findRows(key: Key, day: number, maxDelayDays: number) {
+    const group = groups.get(key);
+    if (!group) return NO_ROWS;
+    const startIndex = findDayIndex(group, day - MAX_EARLY_DAYS);
+    const endIndex = findDayIndex(group, day + maxDelayDays + 1);
+    if (endIndex - startIndex <= MAX_CANDIDATE_COUNT) {
+      return { rows: group.slice(startIndex, endIndex), isPartial: false };
+    }
+
+    // In a crowded window, successive lookups get successive rows, so that each can have its own.
+    const dayIndex = findDayIndex(group, day);
+    const firstIndex = endIndex - dayIndex < MAX_CANDIDATE_COUNT / 2 ? startIndex : dayIndex;
+    const cursor = Math.min(Math.max(cursors.get(key) ?? 0, firstIndex), endIndex - 1);
+    cursors.set(key, cursor + 1);
+    const sliceIndex = Math.max(startIndex, cursor - MAX_CANDIDATE_COUNT / 2);
+    const sliceEndIndex = Math.min(endIndex, sliceIndex + MAX_CANDIDATE_COUNT);
+    return { rows: group.slice(sliceIndex, sliceEndIndex), isPartial: true };
+  }
+
+  return { findRows };
+}

@@ -1,0 +1,39 @@
+import type { DateOrder } from "./bank-dates";
+import type { BankStatement } from "./bank-statement";
+import type { Columns } from "./csv/detect-columns";
+import type { DateOrderDetection } from "./csv/detect-date-order";
+
+/** The guardian's choices. An absent field takes the proposed value. */
+export interface Answers {
+  accountIndex?: number;
+  columns?: Partial<Columns>;
+  dateOrder?: DateOrder;
+  isSignReversed?: boolean;
+}
+
+export type Question = keyof Answers;
+
+export interface CsvLayout {
+  columns: Columns;
+  columnNames: string[];
+  sampleRows: string[][];
+  dateOrder: DateOrder;
+  dateExample: DateOrderDetection["example"];
+}
+
+/** A statement, and the mapping that produced it. */
+export interface StatementReading {
+  statement: BankStatement;
+  accountNames: string[];
+  accountIndex: number;
+  isSignReversed: boolean;
+  /** Null for OFX, whose fields and date order are fixed. */
+  layout: CsvLayout | null;
+  isAmbiguous: Record<Question, boolean>;
+}
+
+const QUESTIONS: Question[] = ["accountIndex", "columns", "dateOrder", "isSignReversed"];
+
+export function listOpenQuestions({ isAmbiguous }: StatementReading, answers: Answers): Question[] {
+  return QUESTIONS.filter((question) => isAmbiguous[question] && answers[question] === undefined);
+}
