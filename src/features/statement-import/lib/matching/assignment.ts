@@ -8,12 +8,13 @@ export interface Edge<Entry, Row> {
 export interface Assignment<Entry, Row, AssignmentEdge> {
   /** Adds an entry that is not paired, moving or unpairing others when that raises the total. */
   addEntry(entry: Entry, edges: AssignmentEdge[]): void;
-  getEdge(entry: Entry): AssignmentEdge | undefined;
+  listEdges(): AssignmentEdge[];
+  isEntryFree(entry: Entry): boolean;
   isRowFree(row: Row): boolean;
 }
 
 /** Bounds the work for one entry, so that a file of identical rows takes linear time. */
-const MAX_SETTLED_ROW_COUNT = 40;
+const MAX_SETTLED_ROW_COUNT = 16;
 
 /**
  * A maximum-weight one-to-one matching, built by the Hungarian method: one shortest augmenting
@@ -88,7 +89,8 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
 
   return {
     addEntry,
-    getEdge: (entry) => pairByEntry.get(entry),
+    listEdges: () => [...pairByEntry.values()],
+    isEntryFree: (entry) => !pairByEntry.has(entry),
     isRowFree: (row) => !pairByRow.has(row),
   };
 }

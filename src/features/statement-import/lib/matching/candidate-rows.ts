@@ -1,4 +1,5 @@
-import type { EntryItem, RowItem } from "./match-items";
+import { findMaxBy } from "../collections";
+import type { EntryItem, ItemPair, RowItem } from "./match-items";
 import { listIntendedAmounts } from "./mistyped-amounts";
 import { createRowIndex } from "./row-index";
 
@@ -14,31 +15,65 @@ function areCompatibleChecks({ checkNumber }: EntryItem, row: RowItem): boolean 
   return checkNumber === row.checkNumber || checkNumber?.length !== row.checkNumber?.length;
 }
 
-/** Each function returns the rows that could be an entry's, and must be called in day order. */
+/** Pairs by check number alone: first the rows of the entry's amount, then any other. */
+export function pairByCheckNumber(
+  entries: EntryItem[],
+  rows: RowItem[],
+  isRejected: (entry: EntryItem, row: RowItem) => boolean,
+): ItemPair[] {
+  const index = createRowIndex(rows, ({ checkNumber }) => (checkNumber ? [checkNumber] : []));
+  const candidates = entries
+    .flatMap((entry) =>
+      entry.checkNumber === null
+        ? []
+        : index
+            .findRows(entry.checkNumber, entry.day, MAX_NUMBERED_CHECK_DELAY_DAYS)
+            .rows.map((row) => ({ entry, row })),
+    )
+    .filter(({ entry, row }) => !isRejected(entry, row));
+
+  const pairedItems = new Set<EntryItem | RowItem>();
+  const equalCandidates = candidates.filter(
+    ({ entry, row }) => entry.amountCents === row.amountCents,
+  );
+  return [...equalCandidates, ...candidates].filter(({ entry, row }) => {
+    if (pairedItems.has(entry) || pairedItems.has(row)) return false;
+    pairedItems.add(entry).add(row);
+    return true;
+  });
+}
+
+/** Each function returns the rows that could be an entry's. */
 export function createCandidateFinder(rows: RowItem[]) {
   const amounts = new Set(rows.map(({ amountCents }) => amountCents));
-  const byCheckNumber = createRowIndex(rows, (row) => (row.checkNumber ? [row.checkNumber] : []));
-  const checksByAmount = createRowIndex(rows, (row) => (row.isCheck ? [row.amountCents] : []));
-  const othersByAmount = createRowIndex(rows, (row) => (row.isCheck ? [] : [row.amountCents]));
-  const byAmountAndToken = createRowIndex(rows, ({ amountCents, payeeTokens }) =>
-    payeeTokens.map((token) => amountCents + token),
+  const checks = createRowIndex(rows, (row) => (row.isCheck ? [row.amountCents] : []));
+  const others = createRowIndex(rows, (row) => (row.isCheck ? [] : [row.amountCents]));
+  const byAmountAndToken = createRowIndex(rows, ({ amountCents, payeeTokens, hasUniqueAmount }) =>
+    hasUniqueAmount ? [] : payeeTokens.map((token) => amountCents + token),
   );
 
+  /** Among many rows of one amount, only those with the payee's rarest word are candidates. */
+  function findPayeeRows({ payeeTokens, day }: EntryItem, amountCents: number): RowItem[] {
+    const keys = payeeTokens.map((token) => amountCents + token);
+    const key = findMaxBy(keys, (someKey) => -(byAmountAndToken.countRows(someKey) || Infinity));
+    return byAmountAndToken.findRows(key ?? "", day, MAX_CARD_DELAY_DAYS).rows;
+  }
+
   function findRowsOfAmount(entry: EntryItem, amountCents: number): RowItem[] {
-    const checks = checksByAmount.findRows(amountCents, entry.day, MAX_CHECK_DELAY_DAYS);
-    const others = othersByAmount.findRows(amountCents, entry.day, MAX_CARD_DELAY_DAYS);
-    const payeeRows = (others.isPartial ? entry.payeeTokens : []).flatMap(
-      (token) =>
-        byAmountAndToken.findRows(amountCents + token, entry.day, MAX_CARD_DELAY_DAYS).rows,
-    );
-    return [...new Set([...payeeRows, ...others.rows, ...checks.rows])].filter((row) =>
-      areCompatibleChecks(entry, row),
-    );
+    const otherResult = others.findRows(amountCents, entry.day, MAX_CARD_DELAY_DAYS);
+    const payeeRows = otherResult.isPartial ? findPayeeRows(entry, amountCents) : [];
+    const candidates =
+      payeeRows.length > 0
+        ? payeeRows
+        : otherResult.rows.concat(
+            checks.findRows(amountCents, entry.day, MAX_CHECK_DELAY_DAYS).rows,
+          );
+    return entry.checkNumber === null
+      ? candidates
+      : candidates.filter((row) => areCompatibleChecks(entry, row));
   }
 
   return {
-    findByCheckNumber: ({ checkNumber, day }: EntryItem) =>
-      byCheckNumber.findRows(checkNumber ?? "", day, MAX_NUMBERED_CHECK_DELAY_DAYS).rows,
     findByAmount: (entry: EntryItem) => findRowsOfAmount(entry, entry.amountCents),
     findByTypingError: (entry: EntryItem) =>
       listIntendedAmounts(entry.amountCents)

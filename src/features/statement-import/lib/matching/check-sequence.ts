@@ -1,6 +1,8 @@
 /** Checks are written in number order, which dates a check better than its posting day does. */
+import type { CalendarDate } from "@/lib/dates";
 import { groupBy } from "@/lib/group-by";
 
+import type { BankRow } from "../bank-statement";
 import type { EntryItem, ItemPair, RowItem } from "./match-items";
 
 /** A larger step between two numbers suggests another checkbook, or the bank's bill payer. */
@@ -21,29 +23,36 @@ interface Anchor {
   numberGap: number;
 }
 
-function listChecks(rows: RowItem[]): RowItem[] {
+type Check = Pick<BankRow, "checkNumber" | "amountCents">;
+
+function listChecks<Row extends Check>(rows: readonly Row[]): Row[] {
   return rows
     .filter(({ checkNumber, amountCents }) => checkNumber !== null && amountCents < 0)
     .sort((first, second) => Number(first.checkNumber) - Number(second.checkNumber));
 }
 
-function getNumberGap(first: RowItem, second: RowItem): number {
+function getNumberGap(first: Check, second: Check): number {
   return Math.abs(Number(first.checkNumber) - Number(second.checkNumber));
 }
 
-function isSameSequence(first: RowItem, second: RowItem): boolean {
+function isSameSequence(first: Check, second: Check): boolean {
   const numberGap = getNumberGap(first, second);
   return numberGap > 0 && numberGap <= MAX_NUMBER_GAP;
 }
 
-/** Moves the `day` of each check back to the first day on which a later check had cleared. */
-export function backdateHeldChecks(rows: RowItem[]): void {
-  listChecks(rows)
-    .reverse()
-    .forEach((check, index, checks) => {
-      const next = checks[index - 1];
-      if (next && isSameSequence(check, next)) check.day = Math.min(check.day, next.day);
-    });
+/** Returns, for each check, the first day on which it or a later check had cleared. */
+export function backdateHeldChecks(
+  rows: readonly BankRow[],
+  getDay: (date: CalendarDate) => number,
+): Map<BankRow, number> {
+  const days = new Map<BankRow, number>();
+  let next: { check: BankRow; day: number } | undefined;
+  for (const check of listChecks(rows).reverse()) {
+    const nextDay = next && isSameSequence(check, next.check) ? next.day : Infinity;
+    next = { check, day: Math.min(getDay(check.date), nextDay) };
+    days.set(check, next.day);
+  }
+  return days;
 }
 
 function listDistinctEntries(entries: EntryItem[]): Set<EntryItem> {

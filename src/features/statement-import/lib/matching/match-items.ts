@@ -10,6 +10,8 @@ import { backdateHeldChecks } from "./check-sequence";
 export interface MatchItem<Source> {
   source: Source;
   day: number;
+  /** `day`, counting only Mondays to Fridays. A weekend day counts as the Monday after it. */
+  weekday: number;
   /** Signed. */
   amountCents: number;
   checkNumber: string | null;
@@ -20,11 +22,11 @@ export interface MatchItem<Source> {
 }
 
 export interface EntryItem extends MatchItem<Transaction> {
-  /** The later of `day` and the file's first day. */
-  firstPostingDay: number;
+  /** 0 unless the entry is dated before the file's first day. */
+  weekdaysBeforeFile: number;
+  weekdaysUntilFileEnd: number;
   /** Negative for an entry outside the file's dates. */
   daysAfterFileStart: number;
-  daysBeforeFileEnd: number;
   /** True when an earlier entry has the same payee and amount, and nearly the same date. */
   mayBeDuplicate: boolean;
 }
@@ -83,6 +85,11 @@ function memoize<Result>(compute: (text: string) => Result): (text: string) => R
   };
 }
 
+/** Day 4 is a Monday. */
+function toWeekdayNumber(day: number): number {
+  return 5 * Math.floor((day + 3) / 7) + Math.min(5, (day + 3) % 7);
+}
+
 function sortByDay<Item extends MatchItem<unknown>>(items: Item[]): Item[] {
   return items.sort(
     (first, second) =>
@@ -119,12 +126,14 @@ export function createMatchItems(
   const entryItems = entries.map((entry): EntryItem => {
     const checkNumber = parseCheckNumber(entry.reference ?? "");
     const day = getDay(entry.date);
+    const weekday = toWeekdayNumber(day);
     return {
       source: entry,
       day,
-      firstPostingDay: Math.max(day, firstDay),
+      weekday,
+      weekdaysBeforeFile: Math.max(0, toWeekdayNumber(firstDay) - weekday),
+      weekdaysUntilFileEnd: toWeekdayNumber(lastDay) - weekday,
       daysAfterFileStart: day - firstDay,
-      daysBeforeFileEnd: lastDay - day,
       mayBeDuplicate: false,
       amountCents: getSignedCents(entry),
       checkNumber,
@@ -132,16 +141,20 @@ export function createMatchItems(
     };
   });
   const rowsByAmount = groupBy(rows, ({ amountCents }) => amountCents);
-  const rowItems = rows.map((row): RowItem => ({
-    source: row,
-    day: getDay(row.date),
-    amountCents: row.amountCents,
-    checkNumber: row.checkNumber,
-    isCheck: row.checkNumber !== null || /^(check|cheque)( paid)?$/i.test(row.description),
-    hasUniqueAmount: rowsByAmount.get(row.amountCents)?.length === 1,
-    ...getPayee(`${row.description} ${row.memo}`.replace(/\d+/g, "0")),
-  }));
-  backdateHeldChecks(rowItems);
+  const checkDays = backdateHeldChecks(rows, getDay);
+  const rowItems = rows.map((row): RowItem => {
+    const day = checkDays.get(row) ?? getDay(row.date);
+    return {
+      source: row,
+      day,
+      weekday: toWeekdayNumber(day),
+      amountCents: row.amountCents,
+      checkNumber: row.checkNumber,
+      isCheck: row.checkNumber !== null || /^(check|cheque)( paid)?$/i.test(row.description),
+      hasUniqueAmount: rowsByAmount.get(row.amountCents)?.length === 1,
+      ...getPayee(`${row.description} ${row.memo}`.replace(/\d+/g, "0")),
+    };
+  });
   markPossibleDuplicates(sortByDay(entryItems));
   return { entryItems, rowItems: sortByDay(rowItems) };
 }

@@ -1,5 +1,5 @@
 import { createAssignment } from "./assignment";
-import { createCandidateFinder, createPayeeFinder } from "./candidate-rows";
+import { createCandidateFinder, createPayeeFinder, pairByCheckNumber } from "./candidate-rows";
 import { findCheckWritingDays } from "./check-sequence";
 import type { EntryItem, ItemPair, RowItem } from "./match-items";
 import {
@@ -13,30 +13,21 @@ interface ScoredPair extends ItemPair {
   score: number;
 }
 
-/** A check number outweighs all other evidence, and an equal amount decides between its rows. */
-const CHECK_NUMBER_SCORE = 100;
 const TYPING_ERROR_COST = 10;
 /** Pairs that nothing competes with are kept, however unlikely, when they fit the date window. */
 const MIN_SCORE = 0.01;
 const MIN_KNOWN_PAYEE_PAIR_COUNT = 2;
 
-function hasSameCheckNumber({ entry, row }: ItemPair): boolean {
-  return entry.checkNumber !== null && entry.checkNumber === row.checkNumber;
+/** A file without stated dates starts at its first row, which can follow a closed weekend. */
+function isInsideFile({ daysAfterFileStart, weekdaysUntilFileEnd }: EntryItem): boolean {
+  return daysAfterFileStart >= -3 && weekdaysUntilFileEnd >= 0;
 }
 
 function createScoredPair(entry: EntryItem, row: RowItem, statistics: PairStatistics): ScoredPair {
-  const isSameAmount = entry.amountCents === row.amountCents;
-  const score = scorePair(entry, row, statistics) - (isSameAmount ? 0 : TYPING_ERROR_COST);
-  if (hasSameCheckNumber({ entry, row })) {
-    return { entry, row, score: score + CHECK_NUMBER_SCORE * (isSameAmount ? 2 : 1) };
-  }
-  const isKept = isInsideFile(entry) || row.hasUniqueAmount;
-  return { entry, row, score: isKept ? Math.max(score, MIN_SCORE) : score };
-}
-
-/** A file without stated dates starts at its first row, which can follow a closed weekend. */
-function isInsideFile({ daysAfterFileStart, daysBeforeFileEnd }: EntryItem): boolean {
-  return daysAfterFileStart >= -3 && daysBeforeFileEnd >= 0;
+  const amountCost = entry.amountCents === row.amountCents ? 0 : TYPING_ERROR_COST;
+  const score = scorePair(entry, row, statistics) - amountCost;
+  const isRaised = score < MIN_SCORE && (row.hasUniqueAmount || isInsideFile(entry));
+  return { entry, row, score: isRaised ? MIN_SCORE : score };
 }
 
 /** A row such as "CHECK 1187" or "DEPOSIT" names nobody, so it contradicts no payee. */
@@ -51,8 +42,9 @@ function mayHaveSamePayee(entry: EntryItem, row: RowItem, statistics: PairStatis
 
 function classifyPairs(pairs: ItemPair[]) {
   const equalPairs = pairs.filter(({ entry, row }) => entry.amountCents === row.amountCents);
-  const isCertain = (pair: ItemPair) =>
-    hasSameCheckNumber(pair) || measurePayeeOverlap(pair.entry, pair.row) > 0;
+  const isCertain = ({ entry, row }: ItemPair) =>
+    (entry.checkNumber !== null && entry.checkNumber === row.checkNumber) ||
+    measurePayeeOverlap(entry, row) > 0;
   return {
     matches: equalPairs.filter(isCertain),
     suggestions: equalPairs.filter((pair) => !isCertain(pair)),
@@ -62,62 +54,59 @@ function classifyPairs(pairs: ItemPair[]) {
 
 /** Pairs entries and rows one to one. Both lists must be sorted by day. */
 export function pairItems(
-  { entries, rows }: { entries: EntryItem[]; rows: RowItem[] },
+  items: { entries: EntryItem[]; rows: RowItem[] },
   isRejected: (entry: EntryItem, row: RowItem) => boolean,
 ) {
-  const finder = createCandidateFinder(rows);
-  const candidates = new Map(
-    entries.map((entry) => {
-      const checkRows = finder.findByCheckNumber(entry).filter((row) => !isRejected(entry, row));
-      if (checkRows.length > 0) return [entry, checkRows];
-      return [entry, finder.findByAmount(entry).filter((row) => !isRejected(entry, row))];
-    }),
-  );
+  const checkPairs = pairByCheckNumber(items.entries, items.rows, isRejected);
+  const checkItems = new Set(checkPairs.flatMap(({ entry, row }) => [entry, row]));
+  const entries = items.entries.filter((entry) => !checkItems.has(entry));
+  const rows = items.rows.filter((row) => !checkItems.has(row));
 
-  function assignCandidates(statistics: PairStatistics) {
+  const finder = createCandidateFinder(rows);
+  const candidates = new Map(entries.map((entry) => [entry, finder.findByAmount(entry)]));
+
+  function createPairing(statistics: PairStatistics) {
     const assignment = createAssignment<EntryItem, RowItem, ScoredPair>();
-    for (const [entry, entryRows] of candidates) {
+    function addEntry(entry: EntryItem, entryRows: RowItem[]): void {
+      const allowedRows = entryRows.filter((row) => !isRejected(entry, row));
       assignment.addEntry(
         entry,
-        entryRows.map((row) => createScoredPair(entry, row, statistics)),
+        allowedRows.map((row) => createScoredPair(entry, row, statistics)),
       );
     }
-    return assignment;
+    for (const [entry, entryRows] of candidates) addEntry(entry, entryRows);
+    return {
+      addEntry,
+      listPairs: () => [...checkPairs, ...assignment.listEdges()],
+      listFreeEntries: () => entries.filter(assignment.isEntryFree),
+      listFreeRows: () => rows.filter(assignment.isRowFree),
+    };
   }
 
   // A trial pairing is mostly right. It shows that "AMZN MKTP" stands for "Amazon" and how fast
   // each payee posts, which keeps different payees with equal amounts apart in the final one.
-  const trial = assignCandidates(createPairStatistics([], new Map()));
-  const trialPairs = entries.flatMap((entry) => trial.getEdge(entry) ?? []);
+  const trialPairs = createPairing(createPairStatistics(checkPairs, new Map())).listPairs();
   const statistics = createPairStatistics(
     trialPairs,
-    findCheckWritingDays(entries, rows, trialPairs),
+    findCheckWritingDays(items.entries, items.rows, trialPairs),
   );
-  const assignment = assignCandidates(statistics);
+  const pairing = createPairing(statistics);
 
-  const listFreeEntries = () => entries.filter((entry) => !assignment.getEdge(entry));
-  function addCandidates(findRows: (entry: EntryItem) => RowItem[]): void {
-    for (const entry of listFreeEntries().filter(isInsideFile)) {
-      const entryRows = findRows(entry).filter((row) => !isRejected(entry, row));
-      assignment.addEntry(
-        entry,
-        entryRows.map((row) => createScoredPair(entry, row, statistics)),
-      );
+  function retryFreeEntries(findRows: (entry: EntryItem) => RowItem[]): void {
+    for (const entry of pairing.listFreeEntries().filter(isInsideFile)) {
+      pairing.addEntry(entry, findRows(entry));
     }
   }
-
-  const typingErrorFinder = createCandidateFinder(rows);
-  addCandidates((entry) => [
-    ...typingErrorFinder.findByAmount(entry),
-    ...typingErrorFinder
-      .findByTypingError(entry)
-      .filter((row) => mayHaveSamePayee(entry, row, statistics)),
-  ]);
-  addCandidates(createPayeeFinder(rows.filter(assignment.isRowFree)));
+  // A crowded window gave an entry only some of its rows, so the others may still be free.
+  retryFreeEntries(createCandidateFinder(pairing.listFreeRows()).findByAmount);
+  retryFreeEntries((entry) =>
+    finder.findByTypingError(entry).filter((row) => mayHaveSamePayee(entry, row, statistics)),
+  );
+  retryFreeEntries(createPayeeFinder(pairing.listFreeRows()));
 
   return {
-    ...classifyPairs(entries.flatMap((entry) => assignment.getEdge(entry) ?? [])),
-    entries: listFreeEntries(),
-    rows: rows.filter(assignment.isRowFree),
+    ...classifyPairs(pairing.listPairs()),
+    entries: pairing.listFreeEntries(),
+    rows: pairing.listFreeRows(),
   };
 }

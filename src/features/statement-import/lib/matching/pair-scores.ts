@@ -26,12 +26,6 @@ export interface PairStatistics {
   checkWritingDays: Map<RowItem, DayRange>;
 }
 
-/** A weekend day counts as the Monday after it. Day 4 is a Monday. */
-function countWeekdays(fromDay: number, toDay: number): number {
-  const getIndex = (day: number) => 5 * Math.floor((day + 3) / 7) + Math.min(5, (day + 3) % 7);
-  return getIndex(toDay) - getIndex(fromDay);
-}
-
 function getDefaultDelayDays({ isCheck }: RowItem): number {
   return isCheck ? TYPICAL_CHECK_DELAY_DAYS : TYPICAL_CARD_DELAY_DAYS;
 }
@@ -49,7 +43,7 @@ export function createPairStatistics(
   const delays = new Map<string, number>();
   for (const [payeeKey, rowPairs] of groupBy(pairs, ({ row }) => row.payeeKey)) {
     const dayCounts = rowPairs.map(({ entry, row }) =>
-      Math.max(0, countWeekdays(entry.firstPostingDay, row.day)),
+      Math.max(0, row.weekday - entry.weekday - entry.weekdaysBeforeFile),
     );
     const meanDays = dayCounts.reduce((sum, days) => sum + days, 0) / dayCounts.length;
     if (rowPairs.length >= 5) delays.set(payeeKey, meanDays + 0.25);
@@ -85,10 +79,10 @@ function scorePayee(entry: EntryItem, row: RowItem, statistics: PairStatistics):
 }
 
 function getDelayCost(entry: EntryItem, row: RowItem, typicalDays: number): number {
-  const delayDays = countWeekdays(entry.day, row.day);
+  const delayDays = row.weekday - entry.weekday;
   if (delayDays < 0) return EARLY_POSTING_COST - delayDays / 2;
   // Most of a check's wait before the file's first day is explained by its absence from the file.
-  const hiddenDays = row.isCheck ? countWeekdays(entry.day, entry.firstPostingDay) : 0;
+  const hiddenDays = row.isCheck ? entry.weekdaysBeforeFile : 0;
   const cost = (delayDays - hiddenDays) / typicalDays + hiddenDays / 20;
   // The square spreads a total delay evenly between two pairs that would otherwise tie.
   return Math.min(cost, 4 + cost / 4) + (row.day - entry.day) ** 2 / 10_000;
@@ -110,7 +104,7 @@ function getUnpairedEntryCost(entry: EntryItem, row: RowItem): number {
   return Math.min(
     entry.mayBeDuplicate ? UNPAIRED_DUPLICATE_COST : UNPAIRED_COST,
     startCost,
-    Math.max(0, countWeekdays(entry.day, entry.day + entry.daysBeforeFileEnd)) / typicalDays,
+    Math.max(0, entry.weekdaysUntilFileEnd) / typicalDays,
   );
 }
 

@@ -4,10 +4,12 @@ import type { RowItem } from "./match-items";
 /** A guardian can date an entry after the bank does, and benefits arrive before a holiday. */
 export const MAX_EARLY_DAYS = 7;
 const MAX_CANDIDATE_COUNT = 16;
+const CROWDED_CANDIDATE_COUNT = 8;
 
 export interface RowIndex<Key> {
   /** Returns rows under `key` from MAX_EARLY_DAYS before `day` to `maxDelayDays` after it. */
   findRows(key: Key, day: number, maxDelayDays: number): { rows: RowItem[]; isPartial: boolean };
+  countRows(key: Key): number;
 }
 
 const NO_ROWS = { rows: [], isPartial: false };
@@ -24,7 +26,7 @@ function findDayIndex(rows: RowItem[], day: number): number {
   return low;
 }
 
-/** `rows` must be sorted by day, and lookups must come in day order. */
+/** `rows` must be sorted by day. Crowded windows give their best results in day order. */
 export function createRowIndex<Key>(
   rows: RowItem[],
   getKeys: (row: RowItem) => Key[],
@@ -44,12 +46,14 @@ export function createRowIndex<Key>(
     // In a crowded window, successive lookups get successive rows, so that each can have its own.
     const dayIndex = findDayIndex(group, day);
     const firstIndex = endIndex - dayIndex < MAX_CANDIDATE_COUNT / 2 ? startIndex : dayIndex;
-    const cursor = Math.min(Math.max(cursors.get(key) ?? 0, firstIndex), endIndex - 1);
+    const previousCursor = cursors.get(key) ?? 0;
+    const cursor =
+      previousCursor > firstIndex && previousCursor < endIndex ? previousCursor : firstIndex;
     cursors.set(key, cursor + 1);
-    const sliceIndex = Math.max(startIndex, cursor - MAX_CANDIDATE_COUNT / 2);
-    const sliceEndIndex = Math.min(endIndex, sliceIndex + MAX_CANDIDATE_COUNT);
+    const sliceIndex = Math.max(startIndex, cursor - CROWDED_CANDIDATE_COUNT / 2);
+    const sliceEndIndex = Math.min(endIndex, sliceIndex + CROWDED_CANDIDATE_COUNT);
     return { rows: group.slice(sliceIndex, sliceEndIndex), isPartial: true };
   }
 
-  return { findRows };
+  return { findRows, countRows: (key) => groups.get(key)?.length ?? 0 };
 }
