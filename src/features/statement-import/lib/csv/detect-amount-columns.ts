@@ -108,7 +108,8 @@ function detectUnnamedColumns(numericColumns: ColumnProfile[]): AmountColumns {
   }));
   const best = findMaxBy(scoredPairs, ({ score }) => score);
   if (best && best.score > 0.5) {
-    return { amount: best.first, balance: best.second, isAmbiguous: false };
+    // Two rows have one change of balance, which can agree by coincidence.
+    return { amount: best.first, balance: best.second, isAmbiguous: best.first.values.length < 3 };
   }
   return {
     amount: findMaxBy(candidates, countNonZero),

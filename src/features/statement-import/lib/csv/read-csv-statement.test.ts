@@ -153,7 +153,7 @@ describe("questions", () => {
 
   test.each([
     ["dateOrder", AMBIGUOUS_DATES],
-    ["dateOrder", [HEADER, "13/02/2026,A,-4.00", "02/14/2026,B,-4.00", "02/15/2026,C,-4.00"]],
+    ["dateOrder", [HEADER, "13/02/2026,A,-4.00", "02/14/2026,B,-4.00", "02/03/2026,C,-4.00"]],
     ["isSignReversed", UNSIGNED],
     ["isSignReversed", ["03/13/2026,A,4.00,", "03/14/2026,B,,5.00"]],
     ["columns", ["03/13/2026,A,-4.00,-7.00", "03/14/2026,B,-5.00,-1.00"]],
