@@ -115,6 +115,9 @@ function inspectStatement(): void {
   for (const { location, reason, text } of skippedRows) {
     console.error(`${location} skipped. ${SKIP_REASON_LABELS[reason]}: ${text}`);
   }
+  if (reading.layout?.hasBalanceMismatch) {
+    console.error("Warning: the amounts do not explain the running balance.");
+  }
   if (rows.length === 0 && skippedRows.some(isUnreadable)) {
     throw new Error("No row is readable with this mapping.");
   }

@@ -26,7 +26,7 @@ test("a bank file corrects one entry, adds another and supplies the balance", as
   await pressButton(page, "Compare with my records");
   await expect(page.getByText("2 things to look at")).toBeVisible();
 
-  await pressButton(page, /^Use the bank’s amount/);
+  await pressButton(page, /^Correct it/);
   await pressButton(page, "Change amount");
   await pressButton(page, /^Add to my records/);
   await pressButton(page, /^Category:/);

@@ -30,9 +30,9 @@ test("choosing and previewing", async ({ page }) => {
   await captureScreen(page, "compare-preview");
   await pressButton(page, "Change how the file is read");
   await captureState(page, "compare-columns");
-  await pressButton(page, /^Description:/);
+  await pressButton(page, /^Description column/);
   await captureState(page, "compare-column-sheet");
-  await pressButton(page, "Close Description");
+  await pressButton(page, "Close Description column");
 
   await pressButton(page, "Choose another file");
   await chooseBankFile(page, "Accounts.csv", [
@@ -91,4 +91,19 @@ test("longest values", async ({ page }) => {
   await captureScreen(page, "compare-preview-longest");
   await pressButton(page, "Compare with my records");
   await captureScreen(page, "compare-results-longest");
+});
+
+test("closed period", async ({ page }) => {
+  await openPreview(page, "year", "/reconcile");
+  await pressButton(page, "Close period");
+  await page.getByRole("button", { name: "Cancel" }).waitFor();
+  await pressButton(page, /^Close (period|anyway)$/);
+  await page
+    .getByText(/This period is closed/)
+    .first()
+    .waitFor();
+  await page.goto("/compare");
+  await chooseBankFile(page, "Checking.csv", DECEMBER_LINES);
+  await pressButton(page, "Compare with my records");
+  await captureState(page, "compare-closed");
 });

@@ -7,10 +7,11 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
-import { formatDateRange } from "@/lib/dates";
+import { type DateRange, formatDate, formatDateRange } from "@/lib/dates";
 import { formatCount, joinDetails } from "@/lib/text";
 
 import { sumBankRows } from "../lib/bank-statement";
+import { maskAccountNumber } from "../lib/bank-text";
 import { listColumnSettings, listMappingSettings } from "../lib/mapping-settings";
 import { type Answers, type StatementReading, listOpenQuestions } from "../lib/statement-reading";
 import { FindingRow } from "./finding-row";
@@ -23,6 +24,10 @@ const COLUMNS_QUESTION = {
     "More than one column could hold the amounts. Check the columns below, and change any that is wrong.",
   options: [{ label: "The columns are right", answers: { columns: {} } }],
 };
+
+function formatFileDates(range: DateRange): string {
+  return range.startDate === range.endDate ? formatDate(range.startDate) : formatDateRange(range);
+}
 
 interface FilePreviewProps {
   fileName: string;
@@ -58,8 +63,9 @@ export function FilePreview(props: FilePreviewProps) {
           leading={<IconTile name="document-text-outline" />}
           title={fileName}
           detail={joinDetails([
+            maskAccountNumber(reading.accountNames[reading.accountIndex] ?? ""),
             formatCount(rows.length, "transaction"),
-            dateRange && formatDateRange(dateRange),
+            dateRange && formatFileDates(dateRange),
           ])}
           maxLineCount={3}
         />
@@ -74,6 +80,12 @@ export function FilePreview(props: FilePreviewProps) {
               ? "No transactions could be read. Check the columns below, or choose another file."
               : "This account has no transactions in the file."
           }
+        />
+      )}
+      {reading.layout?.hasBalanceMismatch && !question && (
+        <Notice
+          tone="warning"
+          message="The file’s running balance doesn’t follow from these amounts. Check the two totals against your statement."
         />
       )}
       {settings.length > 0 &&

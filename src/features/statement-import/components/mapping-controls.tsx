@@ -58,7 +58,7 @@ export function SettingsCard({ settings, onAnswer }: SettingsCardProps) {
             key={title}
             title={title}
             detail={detail}
-            accessibilityLabel={`${title}: ${detail}`}
+            accessibilityLabel={`${title}, ${detail}`}
             hasDivider={index < settings.length - 1}
             onPress={() => setOpenTitle(title)}
           />

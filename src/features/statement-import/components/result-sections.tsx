@@ -47,9 +47,7 @@ export function createResultSections(input: ResultSectionsInput): Section[] {
   function renderAmountDifference(pair: Pair) {
     const isSameType = Math.sign(getSignedCents(pair.entry)) === Math.sign(pair.row.amountCents);
     const rowActions = [
-      ...(isSameType
-        ? createAction("Use the bank’s amount", () => actions.correctAmount(pair))
-        : []),
+      ...(isSameType ? createAction("Correct it", () => actions.correctAmount(pair)) : []),
       ...createOpenAction(pair.entry),
       ...createRejectAction(pair),
     ];

@@ -16,6 +16,7 @@ export const SKIP_REASON_LABELS = {
   invalidAmount: "The amount couldn’t be read",
   unknownDirection: "It doesn’t say whether money was received or paid out",
   misaligned: "It doesn’t line up with the columns",
+  otherColumn: "Its amount is in another column",
   foreignCurrency: "The amount is in another currency",
   investment: "It is investment activity",
   notPosted: "The bank hasn’t posted it",

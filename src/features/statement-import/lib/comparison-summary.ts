@@ -26,11 +26,12 @@ export function summarizeComparison(
   const findingCount =
     amountDifferences.length + unmatchedRows.length + unmatchedEntries.length + unreadableCount;
   const dismissedCount = comparison.dismissedRows.length + comparison.dismissedEntries.length;
-  const suggestionText =
-    suggestions.length > 0
-      ? `, ${suggestions.length.toLocaleString("en-US")} probably the same`
-      : "";
-  const detail = `${matches.length.toLocaleString("en-US")} matched${suggestionText}.${describeOutsideItems(comparison)}`;
+  const counts = [
+    `${matches.length.toLocaleString("en-US")} matched`,
+    suggestions.length > 0 && `${suggestions.length.toLocaleString("en-US")} probably the same`,
+    dismissedCount > 0 && `${dismissedCount.toLocaleString("en-US")} set aside`,
+  ];
+  const detail = `${counts.filter(Boolean).join(", ")}.${describeOutsideItems(comparison)}`;
 
   if (findingCount > 0) {
     return { tone: "warning", title: `${formatCount(findingCount, "thing")} to look at`, detail };

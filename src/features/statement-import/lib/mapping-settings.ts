@@ -25,7 +25,7 @@ const COLUMN_TITLES: Record<keyof Columns, string> = {
   amount: "Amount",
   debit: "Money paid out",
   credit: "Money received",
-  direction: "Debit or credit",
+  direction: "Debit-or-credit",
   checkNumber: "Check number",
   balance: "Running balance",
 };
@@ -120,17 +120,18 @@ export function listColumnSettings({
     };
     return {
       question: "columns",
-      title: COLUMN_TITLES[field],
+      title: `${COLUMN_TITLES[field]} column`,
       prompt: "Which column of the file holds this?",
       options: field === "date" ? options : [...options, noColumnOption],
     };
   });
 }
 
-/** An answer about the sign or the date order does not carry over to other columns. */
+/** An answer about the sign or the date order does not carry over to other columns or accounts. */
 export function mergeAnswers(current: Answers, change: Answers): Answers {
   const merged = { ...current, ...change };
-  const { columns } = change;
+  const { columns, accountIndex } = change;
+  if (accountIndex !== undefined) merged.isSignReversed = undefined;
   if (!columns) return merged;
   merged.columns = { ...current.columns, ...columns };
   if ("date" in columns) merged.dateOrder = undefined;

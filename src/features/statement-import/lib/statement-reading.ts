@@ -19,6 +19,8 @@ export interface CsvLayout {
   sampleRows: string[][];
   dateOrder: DateOrder;
   dateExample: DateOrderDetection["example"];
+  /** True when the amounts do not explain the running balance, so a column may be misread. */
+  hasBalanceMismatch: boolean;
 }
 
 /** A statement, and the mapping that produced it. */

@@ -1,6 +1,7 @@
 import type { Store } from "@/services/store";
 
 import { type BankFile, assertFileSize, parseBankFile } from "../lib/bank-file";
+import { MAX_FILE_BYTE_COUNT } from "../lib/bank-file-error";
 
 export interface PickedBankFile {
   name: string;
@@ -12,7 +13,7 @@ export async function pickBankFile({
   documentPicker,
   files,
 }: Store): Promise<PickedBankFile | null> {
-  const document = await documentPicker.pick();
+  const document = await documentPicker.pick(MAX_FILE_BYTE_COUNT);
   if (!document) return null;
   try {
     assertFileSize(document.byteCount);

@@ -52,7 +52,7 @@ describe("choosing a file", () => {
   test("keeps no copy of a file that it reads", async () => {
     await openFile(PHARMACY_LINES);
 
-    expect(screen.getByText("1 transaction · Mar 5 – Mar 5, 2026")).toBeOnTheScreen();
+    expect(screen.getByText("1 transaction · Mar 5, 2026")).toBeOnTheScreen();
     expect(await context.store.files.list(`${CACHE_DIRECTORY}/picked`)).toEqual([]);
   });
 });
@@ -80,7 +80,7 @@ describe("the preview", () => {
     await openFile([`${HEADER},Shop`, "2026-03-02,CARD,-4.00,BAKERY"]);
 
     await press("Change how the file is read");
-    await press(/^Description:/);
+    await press(/^Description column/);
     await press("Shop · BAKERY", "radio");
 
     expect(screen.getByText("BAKERY")).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe("the results", () => {
     expect(screen.getByText("$175.50")).toBeOnTheScreen();
     expect(screen.getByText("$157.50")).toBeOnTheScreen();
 
-    await press(/^Use the bank’s amount/);
+    await press(/^Correct it/);
     await press("Change amount");
 
     expect(screen.getByText("No differences found")).toBeOnTheScreen();

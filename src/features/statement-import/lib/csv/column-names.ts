@@ -14,7 +14,7 @@ const ROLE_PATTERNS = [
   ["account", /^(bank)?(account|acct)(name|number|num|no|id|type|nickname)?$|^currency$/],
   ["description", /desc|^narrati|libell|omschrijving|concepto|verwendungszweck|beschreibung/],
   ["payee", /payee|merchant(name)?$|^name$|^counterparty(name)?$|^vendor|empfa?nger|^naam/],
-  ["memo", /memo|detail|particulars|^notes?$|^text$|remarks|^reference$|^transactions?$/],
+  ["memo", /memo|detail|particulars|^notes?$|^text$|remarks|^reference$|^(trans)?actions?$/],
   [
     "other",
     /ref|id$|number|no$|type|code|method|card|categor|rate$|foreign|local|original|fee|tax|principal|interest$|quantity|price/,
@@ -40,6 +40,7 @@ export function getColumnRole(name: string): ColumnRole | null {
   const key = name
     .normalize("NFKD")
     .toLowerCase()
+    .replace(/\((in|out|debit|credit)\)/, "$1")
     .replace(/\(.*\)|\b(usd|cad|aud|nzd|gbp|eur)$|[^a-z]/g, "");
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }

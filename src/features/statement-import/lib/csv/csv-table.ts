@@ -133,7 +133,7 @@ export function parseCsvTable(text: string): CsvTable {
   const sample = body.slice(0, SAMPLE_SIZE).filter(isTransactionLike);
 
   const lastRecord = body.at(-1);
-  if (lastRecord && lines.at(-1) !== "" && (header || sample.length > 0)) {
+  if (lastRecord && !isBlankLine(lines.at(-1) ?? "") && (header || sample.length > 0)) {
     const completeRecords = sample.filter((record) => record !== lastRecord);
     if (isTruncated(lastRecord, completeRecords)) throw new BankFileError("truncated");
   }

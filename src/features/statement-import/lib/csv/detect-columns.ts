@@ -56,9 +56,12 @@ function detectDirectionColumn(profiles: ColumnProfile[], amount: ColumnProfile)
 
 function detectDescriptionColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
   const textColumns = profiles.filter(({ contentType }) => contentType === "text");
-  const namedColumn = TEXT_ROLES.map((textRole) =>
-    textColumns.find(({ role }) => role === textRole),
-  ).find(Boolean);
+  const namedColumns = TEXT_ROLES.flatMap((textRole) =>
+    textColumns.filter(({ role }) => role === textRole),
+  );
+  // Some banks fill a column with one text, such as "No Description".
+  const namedColumn =
+    namedColumns.find(({ values }) => new Set(values).size > 1) ?? namedColumns[0];
   const countDistinctLetters = ({ values }: ColumnProfile) =>
     [...new Set(values)].join("").replace(/[\d\s]/g, "").length;
   const unnamedColumns = textColumns.filter(({ role }) => role === null || role === "other");

@@ -50,6 +50,12 @@ function findSkipReason(record: TableRecord, columns: Columns, statusIndexes: nu
   return (isLabeled || isTitle) && !isDateMistyped ? "summary" : "invalidDate";
 }
 
+function hasAmountInOtherColumn(cells: string[], columns: Columns): boolean {
+  return cells.some(
+    (cell, index) => index !== columns.balance && /[.,]\d/.test(cell) && parseBankAmountCents(cell),
+  );
+}
+
 /** Turns each of `records` into either a row or a skipped row. */
 export function readCsvRows(
   table: CsvTable,
@@ -75,7 +81,9 @@ export function readCsvRows(
     const amount = skipReasons[index] ?? amounts[index] ?? "noAmount";
     const date = parseBankDate(getCell(cells, columns.date), dateOrder);
     if (typeof amount === "string" || date === null) {
-      skippedRows.push(toSkippedRow(record, typeof amount === "string" ? amount : "invalidDate"));
+      const reason = typeof amount === "string" ? amount : "invalidDate";
+      const isElsewhere = reason === "noAmount" && hasAmountInOtherColumn(cells, columns);
+      skippedRows.push(toSkippedRow(record, isElsewhere ? "otherColumn" : reason));
       return;
     }
     const memos = memoIndexes.map((memoIndex) => getCell(cells, memoIndex)).filter(Boolean);

@@ -92,6 +92,12 @@ describe("rows that are left out", () => {
     expect(skips).toEqual(["Line 3: unknownDirection"]);
   });
 
+  test("lists a row whose amount is in a column that is not read", () => {
+    const { skips } = readBankFile([`${HEADER},Fee`, "03/13/2026,A,-4.00,", "03/14/2026,B,0,1.50"]);
+
+    expect(skips).toEqual(["Line 3: otherColumn"]);
+  });
+
   test("lists the rows under a header with other columns", () => {
     const { skips } = readBankFile([
       "Date,Payee,Debit,Credit",
@@ -129,6 +135,19 @@ test("reads a negative amount among positive debits as a reversal", () => {
   ];
 
   expect(readBankFile(lines).amounts).toEqual([-400, -500, 500]);
+});
+
+test.each([
+  ["91.00", false],
+  ["89.50", true],
+])("checks the amounts against a running balance that ends at %s", (balance, isMismatch) => {
+  const { layout } = readBankFile([
+    `${HEADER},Balance`,
+    "03/13/2026,A,-4.00,96.00",
+    `03/14/2026,B,-5.00,${balance}`,
+  ]);
+
+  expect(layout.hasBalanceMismatch).toBe(isMismatch);
 });
 
 test("takes check numbers from their column or from the description", () => {

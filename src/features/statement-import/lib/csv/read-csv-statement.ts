@@ -9,7 +9,7 @@ import { detectDateOrder } from "./detect-date-order";
 import { detectSign } from "./detect-sign";
 import { getCell } from "./read-amounts";
 import { findColumnIndexes, readCsvRows } from "./read-csv-rows";
-import { listVerifiedBalances } from "./running-balance";
+import { hasBalanceMismatch, listVerifiedBalances } from "./running-balance";
 
 /** A record that names no account, or whose cells are unreliable, belongs to every account. */
 function splitAccounts(table: CsvTable) {
@@ -69,6 +69,7 @@ export function readCsvStatement(table: CsvTable, answers: Answers): StatementRe
       sampleRows: table.sampleRows,
       dateOrder,
       dateExample: detectedOrder.example,
+      hasBalanceMismatch: hasBalanceMismatch(rows),
     },
     isAmbiguous: {
       accountIndex: accounts.names.length > 1,

@@ -51,3 +51,10 @@ export function listVerifiedBalances(steps: DatedBalanceStep[]): DatedBalance[] 
     return isLastOfDay && balanceCents !== null ? [{ date, balanceCents }] : [];
   });
 }
+
+/** Either sign counts as agreement, because a card's running balance is a debt. */
+export function hasBalanceMismatch(steps: DatedBalanceStep[]): boolean {
+  return listChronologicalOrders(steps).every((orderedSteps) =>
+    ([1, -1] as const).every((sign) => (measureBalanceAgreement(orderedSteps, sign) ?? 1) < 1),
+  );
+}
