@@ -57,7 +57,7 @@ function VisitForm({ session }: { session: EditorSession<VisitFormValues> }) {
         control={control}
         name="photos"
         label="Photos (optional)"
-        deniedConsequence="photos can’t be added. You can still save the visit"
+        deniedConsequence="photos can’t be added to this visit"
         onBeforePick={editor.writeDraft}
       />
     </RecordEditorFrame>

@@ -1,0 +1,22 @@
+import { captureScreen, captureState } from "../capture";
+import { fillField, openPreview, pressButton, test } from "../preview";
+
+test("search", async ({ page }) => {
+  await openPreview(page, "year", "/care");
+  await pressButton(page, "Search");
+  await captureState(page, "search-initial");
+
+  await fillField(page, "Search records", "walk");
+  await captureScreen(page, "search");
+  await fillField(page, "Search records", "45");
+  await captureState(page, "search-amount");
+  await fillField(page, "Search records", "100%");
+  await captureState(page, "search-no-results");
+});
+
+test("longest values", async ({ page }) => {
+  await openPreview(page, "longest", "/care");
+  await pressButton(page, "Search");
+  await fillField(page, "Search records", "nguyen образец");
+  await captureScreen(page, "search-longest");
+});
