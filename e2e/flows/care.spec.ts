@@ -10,7 +10,7 @@ test("a visit, a decision and a condition entry are recorded, then found", async
   await pressButton(page, "Take photo");
   await expect(page.getByRole("button", { name: "View photo 1 of 1" })).toBeEnabled();
   await pressButton(page, "Save visit");
-  await expect(page.getByRole("button", { name: /^O’Brien Clinic.*1 photo/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /O’Brien Clinic.*1 photo/ })).toBeVisible();
 
   await openTab(page, "Decisions");
   await chooseOption(page, "Medical");

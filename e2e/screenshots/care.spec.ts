@@ -12,8 +12,8 @@ import {
 } from "../preview";
 
 const TABS = [
-  { title: "Care", editorName: "visit", rowName: /, 2026, \d photos?, / },
-  { title: "Decisions", editorName: "decision", rowName: /, 2026, Medical/ },
+  { title: "Care", editorName: "visit", rowName: /, \d photos?$/ },
+  { title: "Decisions", editorName: "decision", rowName: /, Medical · / },
   { title: "Condition", editorName: "condition-entry", rowName: /^Physical:/ },
 ];
 
@@ -48,7 +48,7 @@ test("longest values", async ({ page }) => {
 test("closed period", async ({ page }) => {
   await openPreview(page, "year", "/reconcile");
   await pressButton(page, "Close period");
-  await pressButton(page, "Close period");
+  await pressButton(page, "Close anyway");
   await pressButton(page, "Not now");
   await page.goto("/care");
   await captureTabsAndEditors(page, "-closed", captureState);

@@ -8,7 +8,7 @@ test("search", async ({ page }) => {
 
   await fillField(page, "Search records", "walk");
   await captureScreen(page, "search");
-  await fillField(page, "Search records", "45");
+  await fillField(page, "Search records", "$54.64");
   await captureState(page, "search-amount");
   await fillField(page, "Search records", "100%");
   await captureState(page, "search-no-results");

@@ -7,7 +7,6 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { CONDITION_AREA_LABELS, CONDITION_STATUS_LABELS } from "@/features/records/lib/care-labels";
-import { getFirstLine } from "@/features/records/lib/first-line";
 import { formatDate } from "@/lib/dates";
 import type { ConditionEntry } from "@/lib/db/schema";
 import { TONE_COLORS, type Tone } from "@/styles/themes";
@@ -35,7 +34,7 @@ export function TimelineRow({ entry, hasConnector }: TimelineRowProps) {
 
   return (
     <Touchable
-      aria-label={`${CONDITION_AREA_LABELS[entry.area]}: ${statusText}, ${dateText}, ${getFirstLine(entry.description)}`}
+      aria-label={`${CONDITION_AREA_LABELS[entry.area]}: ${statusText}, ${dateText}, ${entry.description}`}
       onPress={() => router.navigate({ pathname: "/edit/condition", params: { id: entry.id } })}
       style={styles.row}
     >

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 
 import { ListRow } from "@/components/ui/list-row";
-import { DateTile } from "@/features/records/components/date-tile";
+import { DateTile, formatDateTileLabel } from "@/features/records/components/date-tile";
 import { DECISION_CATEGORY_LABELS } from "@/features/records/lib/care-labels";
 import { getFirstLine } from "@/features/records/lib/first-line";
-import { formatDate } from "@/lib/dates";
 import type { Decision } from "@/lib/db/schema";
 import { joinDetails } from "@/lib/text";
 
@@ -16,7 +15,7 @@ export function DecisionListRow({ row }: { row: Decision }) {
       title={row.summary}
       detail={detail}
       maxLineCount={2}
-      accessibilityLabel={`${row.summary}, ${formatDate(row.date)}, ${detail}`}
+      accessibilityLabel={`${formatDateTileLabel(row.date)}, ${row.summary}, ${detail}`}
       leading={<DateTile date={row.date} />}
       trailing={null}
       onPress={() => router.navigate({ pathname: "/edit/decision", params: { id: row.id } })}

@@ -31,7 +31,7 @@ test("a new decision starts in the filtered category", async () => {
 });
 
 test("the editor refuses a rationale that reaches 10 characters only with spaces", async () => {
-  await press(/^Approved surgery/);
+  await press(/Approved surgery/);
   await fillField("Rationale", "  Less pain  ");
 
   await press("Save decision");

@@ -6,6 +6,11 @@ import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "@/components/ui/app-text";
 import { type CalendarDate, toLocalDate } from "@/lib/dates";
 
+/** "March 2026, Tue 10". A row's accessible name must contain its visible text in order. */
+export function formatDateTileLabel(date: CalendarDate): string {
+  return format(toLocalDate(date), "MMMM yyyy, EEE d");
+}
+
 /** The weekday and the day of the month, for a row under a month heading. */
 export function DateTile({ date }: { date: CalendarDate }) {
   const localDate = toLocalDate(date);

@@ -53,7 +53,7 @@ export function SearchResults({ queryText }: { queryText: string }) {
         icon="search-outline"
         tone="neutral"
         title="Nothing found"
-        message={`Try fewer words or another spelling. Search looks only in this period: ${rangeText}.`}
+        message={`Try fewer words or another spelling. Search looks only in this period:\n${rangeText}`}
       />
     );
   }

@@ -6,9 +6,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
-import { DateTile } from "@/features/records/components/date-tile";
+import { DateTile, formatDateTileLabel } from "@/features/records/components/date-tile";
 import { getFirstLine } from "@/features/records/lib/first-line";
-import { formatDate } from "@/lib/dates";
 import { formatCount } from "@/lib/text";
 
 import { formatVisitTitle } from "../lib/visit-title";
@@ -25,7 +24,7 @@ export function VisitListRow({ row }: { row: VisitRow }) {
       title={title}
       detail={firstLine}
       maxLineCount={1}
-      accessibilityLabel={`${title}, ${formatDate(row.date)}${photoText}, ${firstLine}`}
+      accessibilityLabel={`${formatDateTileLabel(row.date)}, ${title}, ${firstLine}${photoText}`}
       leading={<DateTile date={row.date} />}
       trailing={
         hasPhotos ? (
