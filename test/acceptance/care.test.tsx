@@ -31,7 +31,7 @@ describe("acceptance check 11: airplane mode", () => {
     // A tab has the role "button" on iOS and "tab" on Android.
     await userEvent.press(screen.getByLabelText("Report"));
     await flushUpdates();
-    await fireEvent(screen.getByRole("switch", { name: "Visit photos" }), "valueChange", true);
+    await fireEvent(screen.getByLabelText("Visit photos"), "valueChange", true);
     await press("Generate PDF");
 
     const text = (await readSharedPdfPages(services)).join(" ");
