@@ -21,10 +21,12 @@ export function ChoiceField<Values extends FieldValues>({
   options,
 }: ChoiceFieldProps<Values>) {
   const field = useField(control, name);
+  const visibleOptions = options.filter(({ value }) => !field.isReadOnly || value === field.value);
+
   return (
     <FieldFrame field={field} label={label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map((option) => (
+        {visibleOptions.map((option) => (
           <Chip
             key={option.value}
             label={option.label}

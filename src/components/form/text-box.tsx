@@ -5,6 +5,9 @@ import { useUnistyles } from "react-native-unistyles";
 
 import { inputStyles } from "./input-styles";
 
+/** A value of up to this many characters fits on one line of the narrowest screen. */
+const SHORT_VALUE_LENGTH = 16;
+
 interface TextBoxProps extends TextInputProps {
   label: string;
   isInvalid?: boolean;
@@ -16,6 +19,8 @@ interface TextBoxProps extends TextInputProps {
 export function TextBox({ label, isInvalid, leading, trailing, ...inputProps }: TextBoxProps) {
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isLongReadOnlyValue =
+    inputProps.readOnly && (inputProps.value ?? "").length > SHORT_VALUE_LENGTH;
 
   return (
     <View
@@ -32,6 +37,8 @@ export function TextBox({ label, isInvalid, leading, trailing, ...inputProps }: 
         maxFontSizeMultiplier={2}
         placeholderTextColor={theme.colors.textMuted}
         {...inputProps}
+        // A read-only value cannot be scrolled sideways, so a long one must wrap.
+        multiline={inputProps.multiline || isLongReadOnlyValue}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);

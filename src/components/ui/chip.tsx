@@ -43,9 +43,10 @@ export function Chip({ label, onPress, isSelected, isDisabled }: ChipProps) {
 
 const styles = StyleSheet.create((theme) => ({
   chip: {
+    minWidth: 52,
     maxWidth: "100%",
     justifyContent: "center",
-    paddingHorizontal: theme.spacing.lg,
+    paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radius.full,
     borderWidth: 1,
     borderColor: theme.colors.border,
