@@ -5,6 +5,17 @@ import type { FileStore } from "@/services/file-store";
 import type { SqlDriver } from "@/services/sql-driver";
 
 import { assertFreeStorage } from "./browser-file-store";
+import { getPreviewState } from "./preview-state";
+
+const PAUSE_POLL_INTERVAL_MS = 100;
+
+async function applyDatabaseFaults(): Promise<void> {
+  while (getPreviewState().isDatabasePaused) {
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_POLL_INTERVAL_MS));
+  }
+  if (getPreviewState().isDatabaseFailing)
+    throw new Error("PreviewState.isDatabaseFailing is true.");
+}
 
 /**
  * Runs expo-sqlite in memory and writes the database to `files` after each commit, so that backup
@@ -24,6 +35,10 @@ export function createBrowserSqlDriver(files: FileStore): SqlDriver {
       return {
         ...runner,
         writeSnapshot,
+        async query(sql, parameters) {
+          await applyDatabaseFaults();
+          return runner.query(sql, parameters);
+        },
         async execute(sql) {
           if (sql !== "COMMIT") return runner.execute(sql);
           assertFreeStorage();

@@ -18,6 +18,8 @@ const CHECKBOXES: [Exclude<keyof PreviewState, "date">, string][] = [
   ["isUnlockSuccessful", "Unlocking succeeds"],
   ["isStorageFull", "Storage is full"],
   ["isPrinterFailing", "Printing fails"],
+  ["isDatabasePaused", "Database is paused"],
+  ["isDatabaseFailing", "Database fails"],
 ];
 
 export function PreviewControls({
@@ -33,7 +35,7 @@ export function PreviewControls({
   }
 
   function loadSample(name: SampleName) {
-    changeState({ isStorageFull: false });
+    changeState({ isStorageFull: false, isDatabasePaused: false, isDatabaseFailing: false });
     location.assign(`/?sample=${name}`);
   }
 

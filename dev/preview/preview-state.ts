@@ -10,6 +10,8 @@ const DEFAULT_STATE = {
   isUnlockSuccessful: true,
   isStorageFull: false,
   isPrinterFailing: false,
+  isDatabasePaused: false,
+  isDatabaseFailing: false,
 };
 
 /** The simulated phone's conditions. They persist over a reload. */
