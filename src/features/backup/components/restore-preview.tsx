@@ -27,10 +27,11 @@ export function RestorePreview({ staged }: { staged: StagedRestore }) {
   return (
     <>
       <Card>
+        <ListRow leading={<IconTile name="person-outline" />} title={wardName} detail="Ward" />
         <ListRow
-          leading={<IconTile name="person-outline" />}
-          title={wardName}
-          detail={`Backup created ${formatTimestamp(createdAt)}`}
+          leading={<IconTile name="time-outline" />}
+          title="Backup created"
+          detail={formatTimestamp(createdAt)}
         />
         <ListRow
           leading={<IconTile name="calendar-outline" />}

@@ -10,57 +10,16 @@ import { Notice } from "@/components/ui/notice";
 
 import { Introduction } from "../components/introduction";
 import { LastBackupRow } from "../components/last-backup-row";
-import { ProgressCard } from "../components/progress-card";
+import { OutcomeState } from "../components/outcome-state";
+import { ProgressState } from "../components/progress-state";
 import { useBackup } from "../hooks/use-backup";
 import { getBackupErrorMessage } from "../lib/backup-errors";
 import { formatByteCount, formatMissingPhotos } from "../lib/backup-text";
+import type { Backup } from "../repositories/backup-repository";
 
-function BackupActions({
-  backup,
-  progress,
-  creation,
-  sharing,
-  createAndShare,
-}: ReturnType<typeof useBackup>) {
-  if (backup) {
-    return (
-      <>
-        {sharing.error ? (
-          <ErrorNotice error={sharing.error} />
-        ) : (
-          <Notice
-            isAnnounced
-            message={`The backup file is ready (${formatByteCount(backup.byteCount)}). Wardbook can’t see where it goes, so check that it arrived.`}
-          />
-        )}
-        <Button
-          label="Share backup file"
-          icon="share-outline"
-          isBusy={sharing.isPending}
-          onPress={() => void sharing.run(backup)}
-        />
-      </>
-    );
-  }
-  if (creation.isPending) return <ProgressCard title="Creating the backup" fraction={progress} />;
+function BackupOverview() {
   return (
     <>
-      {creation.error && <Notice tone="error" message={getBackupErrorMessage(creation.error)} />}
-      <Button label="Create backup" icon="archive-outline" onPress={() => void createAndShare()} />
-    </>
-  );
-}
-
-export function BackupScreen() {
-  const backupState = useBackup();
-  const missingPhotoCount = backupState.backup?.missingPhotoCount ?? 0;
-
-  return (
-    <Screen footer={<BackupActions {...backupState} />}>
-      <Stack.Screen options={{ title: "Back up" }} />
-      {missingPhotoCount > 0 && (
-        <Notice isAnnounced tone="warning" message={formatMissingPhotos(missingPhotoCount)} />
-      )}
       <Introduction
         title="Keep a copy off this phone"
         message="Your phone’s cloud backup leaves Wardbook out. A lost phone means lost records, unless you have made a backup."
@@ -71,8 +30,8 @@ export function BackupScreen() {
       <Card>
         <ListRow
           leading={<IconTile name="share-outline" />}
-          title="One file, with every record and photo"
-          detail="Send it to a computer or your cloud drive."
+          title="Everything in one file"
+          detail="All your records and photos, to send to a computer or cloud drive."
         />
         <ListRow
           leading={<IconTile name="lock-open-outline" />}
@@ -85,9 +44,67 @@ export function BackupScreen() {
         label="Restore from a backup"
         icon="refresh-outline"
         variant="plain"
-        isDisabled={backupState.creation.isPending}
         onPress={() => router.navigate("/restore")}
       />
+    </>
+  );
+}
+
+function BackupResult({ backup }: { backup: Backup }) {
+  return (
+    <>
+      <OutcomeState
+        icon="archive-outline"
+        title="The backup file is ready"
+        message={`Send it off this phone (${formatByteCount(backup.byteCount)}). Wardbook can’t see where it goes, so check that it arrived.`}
+      />
+      {backup.missingPhotoCount > 0 && (
+        <Notice
+          isAnnounced
+          tone="warning"
+          message={formatMissingPhotos(backup.missingPhotoCount)}
+        />
+      )}
+      <Card>
+        <LastBackupRow />
+      </Card>
+    </>
+  );
+}
+
+export function BackupScreen() {
+  const { backup, progress, creation, sharing, createAndShare } = useBackup();
+
+  const footer = backup ? (
+    <>
+      <ErrorNotice error={sharing.error} />
+      <Button
+        label="Share backup file"
+        icon="share-outline"
+        isBusy={sharing.isPending}
+        onPress={() => void sharing.run(backup)}
+      />
+    </>
+  ) : (
+    <>
+      {creation.error && <Notice tone="error" message={getBackupErrorMessage(creation.error)} />}
+      <Button
+        label="Create backup"
+        icon="archive-outline"
+        isBusy={creation.isPending}
+        onPress={() => void createAndShare()}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Stack.Screen options={{ title: "Back up" }} />
+      {backup && <BackupResult backup={backup} />}
+      {!backup && creation.isPending && (
+        <ProgressState title="Creating the backup" fraction={progress} />
+      )}
+      {!backup && !creation.isPending && <BackupOverview />}
     </Screen>
   );
 }

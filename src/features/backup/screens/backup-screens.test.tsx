@@ -75,7 +75,7 @@ describe("Restore", () => {
     await press("Restore from a backup");
 
     await press("Choose backup file");
-    expect(screen.getByText("Backup created Jun 15, 2026 at 12:00 PM")).toBeOnTheScreen();
+    expect(screen.getByText("Jun 15, 2026 at 12:00 PM")).toBeOnTheScreen();
     await press("Restore this backup");
 
     await press("Money", /tab|button/);

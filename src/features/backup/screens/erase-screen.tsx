@@ -52,8 +52,8 @@ export function EraseScreen() {
     >
       <Stack.Screen options={{ title: "Erase all data" }} />
       <Introduction
-        title="Remove everything from this phone"
-        message="This deletes the ward’s details and every period, record, photo, worksheet and reminder. Files you have shared stay where you put them."
+        title="Remove all your records"
+        message="This deletes the ward’s details and every period, record, photo, worksheet and reminder from this phone. Files you have shared stay where you put them."
       />
       <Notice
         tone="warning"

@@ -1,0 +1,99 @@
+import type { Page } from "@playwright/test";
+
+import { chooseBackupFile, downloadBackup } from "../backup-steps";
+import { captureScreen, captureState } from "../capture";
+import { changePreviewState, fillField, openPreview, pressButton, test } from "../preview";
+
+/** Makes every later extraction wait indefinitely, so that its progress stays on screen. */
+function suspendExtraction(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.preview.services.zipArchiver.extract = () => new Promise(() => undefined);
+  });
+}
+
+function removeFile(page: Page, path: string): Promise<void> {
+  return page.evaluate((filePath) => window.preview.services.files.remove(filePath), path);
+}
+
+test("back up", async ({ page }) => {
+  await openPreview(page, "year", "/settings/backup");
+  await captureScreen(page, "backup");
+
+  await changePreviewState(page, { isStorageFull: true });
+  await pressButton(page, "Create backup");
+  await captureState(page, "backup-storage-full");
+
+  await changePreviewState(page, { isStorageFull: false });
+  await removeFile(page, "documents/records-1/photos/visit-1-photo-1.jpg");
+  await downloadBackup(page);
+  await captureScreen(page, "backup-ready-missing-photo");
+
+  await page.goto("/settings/backup");
+  await page.getByText("Last backup created").waitFor();
+  await suspendExtraction(page);
+  await pressButton(page, "Create backup");
+  await captureState(page, "backup-in-progress");
+});
+
+test("backup notice", async ({ page }) => {
+  await openPreview(page, "empty");
+  await changePreviewState(page, { date: "2027-01-28" });
+  await page.getByRole("button", { name: "Back up now" }).waitFor();
+  await captureScreen(page, "backup-notice");
+});
+
+test("restore", async ({ page }) => {
+  await openPreview(page, "year", "/settings/backup");
+  const backup = await downloadBackup(page);
+  await pressButton(page, "Restore from a backup");
+  await captureScreen(page, "restore");
+
+  await chooseBackupFile(page, backup.subarray(0, 1000));
+  await page.getByText("Couldn’t restore").waitFor();
+  await captureState(page, "restore-incomplete-file");
+
+  await chooseBackupFile(page, backup);
+  await page.getByText("In this backup").waitFor();
+  await captureScreen(page, "restore-preview");
+  await pressButton(page, "Restore this backup");
+  await captureState(page, "restore-confirmation");
+
+  await page.goto("/restore");
+  await page.getByText("Bring your records back").waitFor();
+  await suspendExtraction(page);
+  await chooseBackupFile(page, backup);
+  await captureState(page, "restore-in-progress");
+});
+
+test("restore with the longest values", async ({ page }) => {
+  await openPreview(page, "longest", "/settings/backup");
+  const backup = await downloadBackup(page);
+  await pressButton(page, "Restore from a backup");
+  await chooseBackupFile(page, backup);
+  await page.getByText("In this backup").waitFor();
+  await captureScreen(page, "restore-preview-longest");
+});
+
+test("erase", async ({ page }) => {
+  await openPreview(page, "year", "/settings/erase");
+  await captureScreen(page, "erase");
+
+  await fillField(page, "Type “ERASE” to confirm", "yes");
+  await pressButton(page, "Erase all data");
+  await captureState(page, "erase-wrong-word");
+});
+
+test("start-up failure", async ({ page }) => {
+  await openPreview(page, "year", "/settings/backup");
+  const backup = await downloadBackup(page);
+  await page.getByText("Last backup created").waitFor();
+  await removeFile(page, "documents/records-1/wardbook.db");
+  await page.goto("/");
+  await page.getByText("Couldn’t open your records").waitFor();
+  await captureScreen(page, "startup-error");
+
+  await pressButton(page, "Restore from a backup");
+  await chooseBackupFile(page, backup);
+  await page.getByText("In this backup").waitFor();
+  await captureState(page, "startup-restore-preview");
+});
