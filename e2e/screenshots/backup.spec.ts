@@ -15,6 +15,11 @@ function removeFile(page: Page, path: string): Promise<void> {
   return page.evaluate((filePath) => window.preview.services.files.remove(filePath), path);
 }
 
+async function openRestore(page: Page): Promise<void> {
+  await page.goto("/settings/backup");
+  await pressButton(page, "Restore from a backup");
+}
+
 test("back up", async ({ page }) => {
   await openPreview(page, "year", "/settings/backup");
   await captureScreen(page, "backup");
@@ -45,7 +50,7 @@ test("backup notice", async ({ page }) => {
 test("restore", async ({ page }) => {
   await openPreview(page, "year", "/settings/backup");
   const backup = await downloadBackup(page);
-  await pressButton(page, "Restore from a backup");
+  await openRestore(page);
   await captureScreen(page, "restore");
 
   await chooseBackupFile(page, backup.subarray(0, 1000));
@@ -58,8 +63,7 @@ test("restore", async ({ page }) => {
   await pressButton(page, "Restore this backup");
   await captureState(page, "restore-confirmation");
 
-  await page.goto("/restore");
-  await page.getByText("Bring your records back").waitFor();
+  await openRestore(page);
   await suspendExtraction(page);
   await chooseBackupFile(page, backup);
   await captureState(page, "restore-in-progress");
@@ -68,7 +72,7 @@ test("restore", async ({ page }) => {
 test("restore with the longest values", async ({ page }) => {
   await openPreview(page, "longest", "/settings/backup");
   const backup = await downloadBackup(page);
-  await pressButton(page, "Restore from a backup");
+  await openRestore(page);
   await chooseBackupFile(page, backup);
   await page.getByText("In this backup").waitFor();
   await captureScreen(page, "restore-preview-longest");

@@ -18,22 +18,22 @@ const FILL_DISK_SQL = `
   PRAGMA max_page_count = 1`;
 const FREE_DISK_SQL = "PRAGMA max_page_count = 1000000";
 
+const editRecord = (name, addRecord) => async (context) =>
+  `/edit/${name}?id=${(await addRecord(context)).id}`;
+const editPeriod = ({ periodId }) => `/edit/period?id=${periodId}`;
+const editReminder = ({ periodId }) => `/edit/reminder?periodId=${periodId}`;
+
+/** The editor, its URL, a field's label, the text to type, and that text as JSON stores it. */
 const EDITORS = [
-  ["transaction", addDisbursement, "Paid to", "Hillside Clinic", "Save disbursement"],
-  ["visit", addVisit, "Notes", "Walked in the garden.", "Save visit"],
-  ["decision", addDecision, "Rationale", "The doctor advised it.", "Save decision"],
-  ["condition", addConditionEntry, "Description", "Sleeping better.", /^Save/],
-  ["period", null, "Beginning balance", "4321.98", "Save period", "432198"],
-  ["reminder", null, "Days before", "43", "Save reminder", ",43,"],
-  ["plans", null, "Summary and plans for next period", "Stay at Maple Court.", "Save summary"],
-].map(([name, addRecord, label, text, saveLabel, storedText = text]) => ({
-  name,
-  addRecord,
-  label,
-  text,
-  saveLabel,
-  storedText,
-}));
+  ["transaction", editRecord("transaction", addDisbursement), "Amount", "876.54", "87654"],
+  ["visit", editRecord("visit", addVisit), "Notes", "Walked outside.", "Walked outside."],
+  ["decision", editRecord("decision", addDecision), "Summary", "New glasses", "New glasses"],
+  ["condition", editRecord("condition", addConditionEntry), "Description", "Rested", "Rested"],
+  ["period", editPeriod, "Beginning balance", "4321.98", "432198"],
+  ["reminder", editReminder, "Days before", "43", ",43,"],
+  ["plans", () => "/edit/plans", "Summary and plans for next period", "No move", "No move"],
+  ["ward", () => "/settings/ward", "Ward’s name", "Renamed Ward", "Renamed Ward"],
+];
 
 async function readRecordRows(store) {
   const { drafts, analytics_events, ...recordRows } = (await readStoredState(store)).rowsByTable;
@@ -41,26 +41,26 @@ async function readRecordRows(store) {
 }
 
 test.each(EDITORS)(
-  "SQLITE_FULL leaves the $name form intact, and the save succeeds once space returns",
-  async ({ name, addRecord, label, text, saveLabel, storedText }) => {
+  "SQLITE_FULL leaves the %s form intact, and the save succeeds once space returns",
+  async (_, getUrl, label, text, storedText) => {
     const context = await createTestContext();
-    const { services, store, periodId } = context;
-    const id = addRecord ? (await addRecord(context)).id : periodId;
+    const { services, store } = context;
+    const url = await getUrl(context);
     const open = jest.spyOn(services.sqlDriver, "open");
-    await renderApp(services, `/edit/${name}?id=${id}&periodId=${periodId}`);
+    await renderApp(services, url);
     const connection = await open.mock.results[0].value;
     await fillField(label, text);
     const expectedRows = await readRecordRows(store);
     await connection.execute(FILL_DISK_SQL);
 
-    await press(saveLabel);
+    await press(/^Save/);
 
     expect(screen.getByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
     expect(await readRecordRows(store)).toBe(expectedRows);
 
     await connection.execute(FREE_DISK_SQL);
-    await press(saveLabel);
+    await press(/^Save/);
 
     expect(screen.queryByText(STORAGE_FULL_MESSAGE)).toBeNull();
     expect(await readRecordRows(store)).toContain(storedText);

@@ -24,7 +24,7 @@ const DAMAGE_CASES = {
     (await sqlDriver.open(DATABASE_PATH)).execute("PRAGMA user_version = 99"),
 };
 
-describe.each(Object.entries(DAMAGE_CASES))("a %s database", (_, damageDatabase) => {
+describe.each(Object.entries(DAMAGE_CASES))("a database that is %s", (_, damageDatabase) => {
   let services;
   let backup;
   let expectedChecksums;

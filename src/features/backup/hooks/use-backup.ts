@@ -11,7 +11,7 @@ export function useBackup() {
   const [progress, setProgress] = useProgress();
   const creation = useStoreMutation((store) => createBackup(store, setProgress), "backup_created");
   const sharing = useStoreMutation(shareBackup);
-  // Once the user has left, an unprompted share sheet could open above the app lock.
+  // The share sheet cannot open from the background, and must not interrupt another screen.
   const hasUserLeftRef = useRef(false);
 
   useEffect(() => {

@@ -1,7 +1,6 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { showToast } from "@/components/ui/toast";
-import type { Services } from "@/services/services";
 import { useServices } from "@/services/services-context";
 import type { Store } from "@/services/store";
 
@@ -29,7 +28,17 @@ export function useRestore(currentStore: Store | null) {
   // Taken exactly once, by a commit or a discard: a deletion must never run during the commit.
   const stagingRef = useRef<Promise<StagedRestore | null>>(null);
 
-  useEffect(() => () => discardStaging(services, stagingRef), [services]);
+  /** Waits for a staging that is still in progress. One that failed has already been deleted. */
+  function discardStaging() {
+    stagingRef.current?.then(
+      (staged) => staged && discardRestore(services, staged),
+      () => undefined,
+    );
+    stagingRef.current = null;
+  }
+
+  const handleUnmount = useEffectEvent(discardStaging);
+  useEffect(() => () => handleUnmount(), []);
 
   async function pickAndStage(): Promise<StagedRestore | null> {
     const document = await services.documentPicker.pick(MAX_BACKUP_BYTE_COUNT);
@@ -40,7 +49,7 @@ export function useRestore(currentStore: Store | null) {
   }
 
   function chooseFile() {
-    discardStaging(services, stagingRef);
+    discardStaging();
     setState({ status: "picking" });
     stagingRef.current = pickAndStage();
     stagingRef.current.then(
@@ -63,16 +72,4 @@ export function useRestore(currentStore: Store | null) {
   }
 
   return { state, progress, chooseFile, commit };
-}
-
-/** Waits for a staging that is still in progress. One that failed has already been deleted. */
-function discardStaging(
-  services: Services,
-  stagingRef: RefObject<Promise<StagedRestore | null> | null>,
-): void {
-  stagingRef.current?.then(
-    (staged) => staged && discardRestore(services, staged),
-    () => undefined,
-  );
-  stagingRef.current = null;
 }
