@@ -102,6 +102,8 @@ export async function createBackup(
       onProgress(fraction / 2),
     );
     await store.zipArchiver.create(contentDirectory, path);
+    const byteCount = await files.getByteCount(path);
+    assertWithinLimits([{ byteCount }]);
     await files.remove(contentDirectory);
     await extractVerifiedArchive(
       store,
@@ -109,7 +111,7 @@ export async function createBackup(
       (fraction) => onProgress((1 + fraction) / 2),
     );
     await files.remove(contentDirectory);
-    return { path, byteCount: await files.getByteCount(path), ...details };
+    return { path, byteCount, ...details };
   } catch (error) {
     await removeTemporaryPath(files, outputDirectory);
     throw error;

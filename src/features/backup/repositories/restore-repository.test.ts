@@ -188,6 +188,18 @@ describe("commitRestore", () => {
     expect((await getSettings(await launchStore(services))).analyticsEnabled).toBe(false);
   });
 
+  test("keeps the old records active when the rename leaves a partial copy", async () => {
+    const { services, store } = await createTestContext();
+    services.files.move = async (_, targetPath) => {
+      await services.files.writeBytes(`${targetPath}/wardbook.db`, TEXT);
+      throw new Error("ENOSPC");
+    };
+
+    await expect(restoreBytes(services, backup, store)).rejects.toThrow("ENOSPC");
+
+    expect((await launchStore(services)).recordSetDirectory).toBe("documents/records-1");
+  });
+
   test("cancels the reminders of the replaced records", async () => {
     const { services, store } = await createTestContext();
 

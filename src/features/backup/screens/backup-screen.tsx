@@ -56,7 +56,7 @@ function BackupResult({ backup }: { backup: Backup }) {
       <OutcomeState
         icon="archive-outline"
         title="The backup file is ready"
-        message={`Send it off this phone (${formatByteCount(backup.byteCount)}). Wardbook can’t see where it goes, so check that it arrived.`}
+        message={`It’s ${formatByteCount(backup.byteCount)}. Send it somewhere off this phone. Wardbook can’t see where it goes, so check that it arrived.`}
       />
       {backup.missingPhotoCount > 0 && (
         <Notice
