@@ -17,8 +17,8 @@ import { formatCount, joinDetails } from "@/lib/text";
 
 import { summarizeVisits } from "../care-summary";
 import type { CareRecords, Worksheet } from "../worksheet";
+import { type Figure, renderFigures } from "./figures";
 import { type Html, html, isolateDirection } from "./html";
-import { type Figure, renderFigures } from "./table";
 
 /** A longer block may break across pages, because moving it whole would leave a large gap. */
 const MAX_UNBROKEN_MARKUP_LENGTH = 1500;

@@ -23,7 +23,7 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
   return { markup };
 }
 
-/** Keeps a right-to-left name from reordering the figures beside it, as `<bdi>` does in markup. */
+/** Keeps a right-to-left name from reordering the figures beside it. */
 export function isolateDirection(text: string): string {
   return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
 }

@@ -4,8 +4,10 @@ import { formatAmount, sumAmountCents } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 
 import { type Worksheet, formatBanner } from "../worksheet";
+import { type Figure, renderFigures } from "./figures";
 import { type Html, html, isolateDirection } from "./html";
-import { type Figure, getAmountWidth, renderFigures, renderTable } from "./table";
+import { renderTable } from "./table";
+import { getAmountWidth } from "./table-layout";
 
 /** Some courts ask for these disbursement categories to be stated apart. */
 const FEE_CATEGORIES = ["Guardian fees", "Attorney fees"];

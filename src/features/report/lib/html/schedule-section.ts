@@ -14,7 +14,8 @@ import {
 } from "../schedules";
 import type { PreviousPeriod, Worksheet } from "../worksheet";
 import { type Html, html, isolateDirection } from "./html";
-import { type Column, getAmountWidth, renderTable } from "./table";
+import { renderTable } from "./table";
+import { type Column, getAmountWidth } from "./table-layout";
 
 const LABELS = {
   receipt: {
@@ -58,7 +59,7 @@ function renderEntries(schedule: Schedule): Html[] {
       { heading: "Date", width: 62 },
       { heading: labels.reference, width: 59 },
       { heading: labels.party },
-      { heading: "Category", width: 104 },
+      { heading: "Category", width: 100 },
       amountColumn,
     ],
     rows: schedule.entries.map((entry) => [

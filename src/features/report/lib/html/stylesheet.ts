@@ -1,16 +1,16 @@
 import type { Html } from "./html";
 
-/** In points. table.ts estimates the height of rows from these. */
+/** In points. table-layout.ts estimates the height of rows from these. */
 export const LINE_HEIGHT = 13;
 export const ROW_PADDING = 4.5;
 export const COLUMN_GAP = 8;
 
-/** Uses the `page-break-*` properties, because WebKit's print formatter predates `break-*`. */
+/** The body size is just over 10 points, because Chromium rounds 10pt down to 9.998. */
 export const STYLESHEET: Html = {
   markup: `<style>
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
-  font: 10pt/${LINE_HEIGHT}pt Helvetica, Arial, sans-serif;
+  font: 10.05pt/${LINE_HEIGHT}pt Helvetica, Arial, sans-serif;
   font-variant-ligatures: none;
   color: #111;
   overflow-wrap: break-word;
@@ -18,6 +18,7 @@ body {
 }
 h1, h2 { font-family: "Times New Roman", Times, serif; }
 h1 { margin: 6pt 0 2pt; font-size: 24pt; line-height: 29pt; }
+h1.compact { font-size: 14pt; line-height: 18pt; }
 h2 {
   margin: 22pt 0 3pt;
   padding-bottom: 4pt;
@@ -46,7 +47,9 @@ h3 { margin-top: 12pt; padding-bottom: 4pt; border-bottom: 0.75pt solid #111; fo
 .nowrap { white-space: nowrap; }
 .multiline { white-space: pre-wrap; }
 table { width: 100%; border-collapse: separate; border-spacing: 0; table-layout: fixed; }
-tr { page-break-inside: avoid; }
+.unbroken tr { page-break-inside: avoid; }
+.oversized { page-break-before: always; }
+.running-head + .oversized { page-break-before: auto; }
 th, td {
   padding: ${ROW_PADDING}pt ${COLUMN_GAP}pt ${ROW_PADDING}pt 0;
   border-bottom: 0.5pt solid #ccc;

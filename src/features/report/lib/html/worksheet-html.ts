@@ -6,6 +6,7 @@ import { summarizeVisits } from "../care-summary";
 import { formatPeriodDates } from "../format-period";
 import type { CareRecords, Worksheet, WorksheetSections } from "../worksheet";
 import { formatDecisionCounts, renderCareSection } from "./care-section";
+import { type Figure, renderFigures } from "./figures";
 import { type Html, html, isolateDirection } from "./html";
 import {
   listAccountFigures,
@@ -14,9 +15,11 @@ import {
 } from "./reconciliation-section";
 import { renderScheduleSection } from "./schedule-section";
 import { STYLESHEET } from "./stylesheet";
-import { type Figure, renderFigures } from "./table";
 
 export const WORKSHEET_TITLE = "Guardianship report and accounting worksheet";
+
+/** A longer ward name is set smaller, so that the cover stays on one page. */
+const MAX_LARGE_NAME_LENGTH = 60;
 
 function listCaseFigures({ ward, summary, preparedDate }: Worksheet): Figure[] {
   return [
@@ -46,8 +49,9 @@ function listCareFigures({ visits, decisions }: CareRecords): Figure[] {
 }
 
 function renderCover(worksheet: Worksheet, sections: WorksheetSections): Html {
+  const { name } = worksheet.ward;
   return html`<p class="eyebrow">${WORKSHEET_TITLE}</p>
-    <h1>${worksheet.ward.name}</h1>
+    <h1 class="${name.length > MAX_LARGE_NAME_LENGTH ? "compact" : ""}">${name}</h1>
     <p class="subtitle">${formatPeriodDates(worksheet.summary.period)}</p>
     ${renderBanner(worksheet)} ${renderFigures("Case", listCaseFigures(worksheet))}
     ${sections.reconciliation && renderFigures("Summary of account", listAccountFigures(worksheet))}

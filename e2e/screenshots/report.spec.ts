@@ -1,0 +1,72 @@
+import type { Page } from "@playwright/test";
+
+import { PRINT_PATH } from "@dev/server/print-endpoint";
+
+import { captureScreen, captureState } from "../capture";
+import { changePreviewState, fillField, openPreview, pressButton, test } from "../preview";
+
+function scrollToEnd(page: Page): Promise<void> {
+  return page
+    .getByRole("button", { name: /^Export schedules as CSV/ })
+    .evaluate((element) => element.scrollIntoView());
+}
+
+test("report", async ({ page }) => {
+  await openPreview(page, "year", "/report");
+  await page.getByText("Include in the PDF").waitFor();
+  await captureScreen(page, "report");
+
+  await pressButton(page, /^Summary and plans/);
+  await fillField(
+    page,
+    "Summary and plans for next period",
+    "A settled year at Maple Court.\nNo move is planned. The hearing aids are due for review in May.",
+  );
+  await captureScreen(page, "report-plans");
+  await pressButton(page, "Save summary");
+
+  await page.getByRole("switch", { name: "Visit photos" }).click();
+  await page.getByRole("switch", { name: "Voucher photos" }).click();
+  const download = page.waitForEvent("download", { timeout: 120_000 });
+  await pressButton(page, "Generate PDF");
+  await (await download).saveAs("screenshots/worksheet.pdf");
+  await page.getByText("Latest PDF").waitFor();
+  await page.getByRole("button", { name: "Search" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "report-latest");
+
+  await pressButton(page, /^Summary and plans/);
+  await fillField(page, "Summary and plans for next period", "No move is planned.");
+  await pressButton(page, "Save summary");
+  await page.getByText("Out of date").waitFor();
+  await scrollToEnd(page);
+  await captureScreen(page, "report-end");
+  await page.getByRole("button", { name: "Search" }).scrollIntoViewIfNeeded();
+  await captureState(page, "report-out-of-date");
+});
+
+test("progress and failure", async ({ page }) => {
+  await openPreview(page, "empty", "/report");
+  await page.getByText("Include in the PDF").waitFor();
+  await captureState(page, "report-empty");
+
+  // The request stays unanswered, which holds the screen in its progress state.
+  await page.route(`**${PRINT_PATH}`, () => undefined);
+  await pressButton(page, "Generate PDF");
+  await captureScreen(page, "report-progress");
+  await pressButton(page, "Cancel");
+
+  await changePreviewState(page, { isPrinterFailing: true });
+  await pressButton(page, "Generate PDF");
+  await captureState(page, "report-failure");
+
+  await pressButton(page, /months with no visit/);
+  await captureState(page, "report-check-items");
+});
+
+test("longest values", async ({ page }) => {
+  await openPreview(page, "longest", "/report");
+  await page.getByText("Include in the PDF").waitFor();
+  await captureScreen(page, "report-longest");
+  await scrollToEnd(page);
+  await captureScreen(page, "report-longest-end");
+});
