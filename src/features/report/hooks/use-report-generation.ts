@@ -18,6 +18,8 @@ export type GenerationState =
   | { status: "failed"; error: unknown }
   | { status: "finished"; report: GeneratedReport };
 
+const IDLE_STATE: GenerationState = { status: "idle" };
+
 /**
  * Runs one generation at a time. It is not a mutation, because the record editors disable Save
  * while any mutation is pending, and a PDF with photos can take minutes.
@@ -26,7 +28,8 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
   const store = useStore();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  const [state, setState] = useState<GenerationState>({ status: "idle" });
+  const [state, setState] = useState(IDLE_STATE);
+  const [startedPeriodId, setStartedPeriodId] = useState(periodId);
   const controllerRef = useRef<AbortController | null>(null);
   const hasLeftAppRef = useRef(false);
 
@@ -57,10 +60,11 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
   function start(sections: WorksheetSections) {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
+    setStartedPeriodId(periodId);
     void runGeneration(sections, controllerRef.current.signal)
       .catch((error: unknown) => {
         const isCancelled = error instanceof GenerationCancelledError;
-        setState(isCancelled ? { status: "idle" } : { status: "failed", error });
+        setState(isCancelled ? IDLE_STATE : { status: "failed", error });
       })
       .finally(() => {
         controllerRef.current = null;
@@ -68,10 +72,12 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
       });
   }
 
+  // The outcome of a generation is shown only under its own period.
+  const isVisible = state.status === "running" || startedPeriodId === periodId;
   return {
-    state,
+    state: isVisible ? state : IDLE_STATE,
     start,
     cancel: () => controllerRef.current?.abort(),
-    dismiss: () => setState({ status: "idle" }),
+    dismiss: () => setState(IDLE_STATE),
   };
 }

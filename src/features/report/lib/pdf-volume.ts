@@ -17,7 +17,7 @@ const TOP = PAGE_SIZE.height - PAGE_MARGINS.top;
 const FOOTER_RULE_Y = 58;
 const FOOTER_TEXT = { y: 46, size: 8, lineHeight: 10.5 };
 const APPENDIX_HEAD_HEIGHT = 46;
-const CAPTION_HEIGHT = 24;
+const CAPTION_HEIGHT = 28;
 
 /** One PDF file, held in memory until it is saved. */
 export interface PdfVolume {

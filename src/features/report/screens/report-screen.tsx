@@ -84,7 +84,7 @@ export function ReportScreen() {
             <SectionHeading title="For an attorney or accountant" />
             <ListRow
               title="Export schedules as CSV"
-              detail="Both schedules in one spreadsheet file"
+              detail="Both in one spreadsheet file"
               leading={<IconTile name="grid-outline" />}
               trailing={<Icon name="share-outline" color="primary" />}
               hasDivider={false}

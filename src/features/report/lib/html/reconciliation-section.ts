@@ -42,7 +42,7 @@ function listStatementFigures({ summary, currency }: Worksheet): Figure[] {
       value: period.statementDate && formatNumericDate(period.statementDate),
     },
     { label: "Statement balance", value: formatCents(statementBalanceCents) ?? "Not entered" },
-    { label: "Less ending balance", value: formatCents(endingBalanceCents) },
+    { label: "Ending balance by the records", value: formatCents(endingBalanceCents) },
     { label: "Difference", value: formatCents(differenceCents), isTotal: true },
   ];
 }

@@ -75,12 +75,12 @@ function renderEntries(schedule: Schedule): Html[] {
 }
 
 /** The non-breaking spaces keep "12 × $2,769.00" on one line. */
-function formatRepeatedAmounts(entries: ScheduleEntry[], currency: Currency): string[] {
-  return findRepeatedAmounts(entries).map(
-    ({ party, count, amountCents }) =>
-      `${isolateDirection(party)}: ${count}\u00a0×\u00a0${formatAmount(amountCents, currency)} = ` +
-      formatAmount(count * amountCents, currency),
-  );
+function formatRepeatedAmounts({ name, entries }: Subtotal, currency: Currency): string[] {
+  return findRepeatedAmounts(entries).map(({ party, count, amountCents }) => {
+    const prefix = party === name ? "" : `${isolateDirection(party)}: `;
+    const product = `${count}\u00a0×\u00a0${formatAmount(amountCents, currency)}`;
+    return `${prefix}${product} = ${formatAmount(count * amountCents, currency)}`;
+  });
 }
 
 function renderSubtotals(schedule: Schedule, heading: string, subtotals: Subtotal[]): Html[] {
@@ -89,10 +89,10 @@ function renderSubtotals(schedule: Schedule, heading: string, subtotals: Subtota
   return renderTable({
     title: `${labels.plural} by ${heading.toLowerCase()}`,
     columns: [{ heading }, { heading: labels.numbers, width: 190 }, amountColumn],
-    rows: subtotals.map(({ name, entries, amountCents }) => [
-      [name, ...formatRepeatedAmounts(entries, schedule.currency)],
-      { unbreakableItems: entries.map((entry) => entry.number) },
-      formatAmount(amountCents, schedule.currency),
+    rows: subtotals.map((subtotal) => [
+      [subtotal.name, ...formatRepeatedAmounts(subtotal, schedule.currency)],
+      { unbreakableItems: subtotal.entries.map((entry) => entry.number) },
+      formatAmount(subtotal.amountCents, schedule.currency),
     ]),
     total,
   });
