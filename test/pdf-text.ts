@@ -2,19 +2,12 @@ import { execFileSync } from "node:child_process";
 
 import type { NodeServices } from "./services/node-services";
 
-const EXTRACTION_SCRIPT = `
-  const { extractText } = await import("unpdf");
-  const { buffer } = await import("node:stream/consumers");
-  const { text } = await extractText(new Uint8Array(await buffer(process.stdin)));
-  process.stdout.write(JSON.stringify(text));
-`;
-
 /**
  * The text of each page, with every run of whitespace reduced to one space. It runs in a child
  * process, so that it also completes under Jest's fake timers.
  */
 export function readPdfPages(pdf: Uint8Array): string[] {
-  const output = execFileSync(process.execPath, ["--input-type=module", "-e", EXTRACTION_SCRIPT], {
+  const output = execFileSync(process.execPath, [require.resolve("./extract-pdf-text.mjs")], {
     input: pdf,
     encoding: "utf8",
     maxBuffer: Infinity,

@@ -1,0 +1,7 @@
+/** Reads a PDF from standard input and writes each page's text as a JSON array. */
+import { buffer } from "node:stream/consumers";
+
+import { extractText } from "unpdf";
+
+const { text } = await extractText(new Uint8Array(await buffer(process.stdin)));
+process.stdout.write(JSON.stringify(text));
