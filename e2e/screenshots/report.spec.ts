@@ -70,3 +70,25 @@ test("longest values", async ({ page }) => {
   await scrollToEnd(page);
   await captureScreen(page, "report-longest-end");
 });
+
+test("balanced, then closed", async ({ page }) => {
+  await openPreview(page, "year", "/report");
+  await pressButton(page, /^The period is not reconciled/);
+  await fillField(page, "Statement balance", "23,888.33");
+  await pressButton(page, "Mark reconciled");
+  await page.getByText("Period reconciled").waitFor();
+  await page.goto("/report");
+  await page.getByText("Nothing stands out").waitFor();
+  await captureState(page, "report-balanced");
+  await scrollToEnd(page);
+  await captureState(page, "report-no-findings");
+
+  await page.goto("/reconcile");
+  await pressButton(page, "Close period");
+  await page.getByText("Close this period?").waitFor();
+  await pressButton(page, "Close period");
+  await page.getByText("Period closed").waitFor();
+  await page.goto("/edit/plans");
+  await page.getByRole("button", { name: "Reopen" }).waitFor();
+  await captureState(page, "report-plans-closed");
+});
