@@ -1,6 +1,12 @@
 import fc from "fast-check";
 
-import { MAX_AMOUNT_CENTS, formatAmount, formatAmountInput, parseAmountCents } from "./money";
+import {
+  MAX_AMOUNT_CENTS,
+  formatAmount,
+  formatAmountInput,
+  joinMinusSigns,
+  parseAmountCents,
+} from "./money";
 
 describe("parseAmountCents", () => {
   test.each([
@@ -55,4 +61,8 @@ describe("formatAmount", () => {
   ])("formats %d %s cents as %s", (cents, currency, expectedText) => {
     expect(formatAmount(cents, currency)).toBe(expectedText);
   });
+});
+
+test("joinMinusSigns joins only a sign that precedes a currency symbol", () => {
+  expect(joinMinusSigns("− Ending −£4.50")).toBe("− Ending −\u2060£4.50");
 });

@@ -55,6 +55,11 @@ export function formatAmount(cents: number, currency: Currency): string {
   return `${cents < 0 ? MINUS_SIGN : ""}${CURRENCY_SYMBOLS[currency]}${formatMagnitude(cents)}`;
 }
 
+/** Line breaking can split "−$4.50" after its sign, which U+2060 WORD JOINER prevents. */
+export function joinMinusSigns(text: string): string {
+  return text.replace(/\u2212(?=[$£€])/g, `${MINUS_SIGN}\u2060`);
+}
+
 /** Formats `cents` as the text of an amount field: "-1,074.50". */
 export function formatAmountInput(cents: number): string {
   return `${cents < 0 ? "-" : ""}${formatMagnitude(cents)}`;

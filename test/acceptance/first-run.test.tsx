@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTestServices } from "@test/records";
-import { fillField, pickValue, press, renderApp } from "@test/render-app";
+import { changeAppState, fillField, pickValue, press, renderApp } from "@test/render-app";
 
 async function saveWard() {
   await press("I understand");
@@ -44,6 +44,32 @@ describe("acceptance check 1: first launch", () => {
     await renderApp(services);
 
     expect(screen.getByText("Your reporting period")).toBeOnTheScreen();
+  });
+
+  test("restores a half-filled Ward Setup after a restart", async () => {
+    const services = createTestServices();
+    await renderApp(services);
+    await press("I understand");
+    await fillField("Ward’s name", "Sample Ward");
+
+    await changeAppState("background");
+    await screen.unmount();
+    await renderApp(services);
+
+    expect(await screen.findByLabelText("Ward’s name")).toHaveDisplayValue("Sample Ward");
+  });
+
+  test("restores a half-filled Period Setup after a restart", async () => {
+    const services = createTestServices();
+    await renderApp(services);
+    await saveWard();
+    await fillField("Beginning balance", "1,000.00");
+
+    await changeAppState("background");
+    await screen.unmount();
+    await renderApp(services);
+
+    expect(await screen.findByLabelText("Beginning balance")).toHaveDisplayValue("1,000.00");
   });
 
   test("opens Home on the suggested year after Period Setup", async () => {

@@ -47,6 +47,7 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: "100%",
     justifyContent: "center",
     paddingHorizontal: theme.spacing.md,
+    paddingVertical: theme.spacing.xs,
     borderRadius: theme.radius.full,
     borderWidth: 1,
     borderColor: theme.colors.border,

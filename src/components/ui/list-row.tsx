@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { joinMinusSigns } from "@/lib/money";
 import type { ColorName } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -45,7 +46,7 @@ export function ListRow({
           </AppText>
           {detail ? (
             <AppText variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
-              {detail}
+              {joinMinusSigns(detail)}
             </AppText>
           ) : null}
         </View>

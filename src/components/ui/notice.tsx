@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { joinMinusSigns } from "@/lib/money";
 import { TONE_COLORS, type Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
@@ -43,7 +44,7 @@ export function Notice({
     >
       <Icon name={icon} color={TONE_COLORS[tone].foreground} />
       <View style={styles.content}>
-        <AppText variant="secondary">{message}</AppText>
+        <AppText variant="secondary">{joinMinusSigns(message)}</AppText>
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={() => onPress()} style={styles.action}>

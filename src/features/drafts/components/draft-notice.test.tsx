@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { closePeriod } from "@/features/periods/repositories/period-status-repository";
 import { getPhotosDirectory } from "@/services/record-set";
 
 import { createTestContext } from "@test/records";
@@ -58,4 +59,22 @@ test("deletes the photo of a discarded draft", async () => {
   expect(
     await context.store.files.list(getPhotosDirectory(context.store.recordSetDirectory)),
   ).toEqual([]);
+});
+
+test("names the type that the form had last", async () => {
+  await press(/^Receipt ?Money/, "radio");
+  await press("Change to receipt");
+
+  await restartApp();
+
+  expect(screen.getByText("You have an unsaved receipt from last time.")).toBeOnTheScreen();
+});
+
+test("marks its values as unsaved when their period has been closed", async () => {
+  await closePeriod(context.store, context.periodId);
+  await restartApp();
+
+  await press("Continue");
+
+  expect(screen.getByText(/changes that were never saved/)).toBeOnTheScreen();
 });

@@ -13,24 +13,22 @@ export const LATEST_DRAFT_QUERY_KEY = ["latest-draft"];
 /** Stores the form's values as they change, so that they survive the system killing the app. */
 export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  identity: DraftIdentity,
+  identity: DraftIdentity<Values>,
   hasChanges: boolean,
 ) {
   const store = useStore();
   const queryClient = useQueryClient();
   const [writer] = useState(() => createDraftWriter(store, identity, () => form.getValues()));
 
-  async function discardDraft() {
-    await writer.discard();
-    await queryClient.invalidateQueries({ queryKey: LATEST_DRAFT_QUERY_KEY });
-  }
+  const refreshNotice = () => queryClient.invalidateQueries({ queryKey: LATEST_DRAFT_QUERY_KEY });
+  const discardDraft = () => writer.discard().then(refreshNotice);
 
   const handleAppStateChange = useEffectEvent(() => {
     if (hasChanges) void writer.write();
   });
-  // A form that unmounts with changes did so through a crash, and its draft must remain.
+  // A form that unmounts with changes and no discard did so through a crash, so its draft must remain.
   const handleUnmount = useEffectEvent(() => {
-    if (!hasChanges) void discardDraft();
+    void (hasChanges ? writer.write() : writer.clear()).then(refreshNotice);
   });
 
   useEffect(() => {

@@ -7,7 +7,10 @@ import { deleteDraft, getFormPhotos, saveDraft } from "../repositories/draft-rep
 
 const WRITE_DELAY_MS = 500;
 
-export type DraftIdentity = Omit<Draft, "formValues" | "updatedAt">;
+export interface DraftIdentity<Values> extends Pick<Draft, "id" | "periodId" | "pathname"> {
+  /** The noun in "You have an unsaved visit". A function derives it from the form's values. */
+  label: string | ((values: Values) => string);
+}
 
 /** No method rejects: a draft is a safeguard, and the form's own save reports storage errors. */
 export interface DraftWriter {
@@ -15,16 +18,19 @@ export interface DraftWriter {
   scheduleWrite: () => void;
   write: () => Promise<void>;
   /** Deletes the draft, and every photo that the form ever held and no saved record has. */
+  clear: () => Promise<void>;
+  /** Clears the draft and stops writing, because a closing form can still receive events. */
   discard: () => Promise<void>;
 }
 
-export function createDraftWriter(
+export function createDraftWriter<Values extends Draft["formValues"]>(
   store: Store,
-  identity: DraftIdentity,
-  getFormValues: () => Draft["formValues"],
+  identity: DraftIdentity<Values>,
+  getFormValues: () => Values,
 ): DraftWriter {
   const photosById = new Map<string, PhotoValue>();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isDiscarded = false;
 
   function trackPhotos() {
     for (const photo of getFormPhotos(getFormValues())) photosById.set(photo.id, photo);
@@ -32,7 +38,18 @@ export function createDraftWriter(
 
   async function write() {
     clearTimeout(timer);
-    await saveDraft(store, { ...identity, formValues: getFormValues() }).catch(() => undefined);
+    if (isDiscarded) return;
+    const formValues = getFormValues();
+    const label = typeof identity.label === "string" ? identity.label : identity.label(formValues);
+    await saveDraft(store, { ...identity, label, formValues }).catch(() => undefined);
+  }
+
+  async function deleteDraftAndPhotos() {
+    clearTimeout(timer);
+    // The photos stay when the row does, because the draft still references them.
+    await deleteDraft(store, identity.id)
+      .then(() => deleteUnreferencedPhotos(store, [...photosById.values()]))
+      .catch(() => undefined);
   }
 
   trackPhotos();
@@ -41,14 +58,16 @@ export function createDraftWriter(
     scheduleWrite() {
       trackPhotos();
       clearTimeout(timer);
-      timer = setTimeout(() => void write(), WRITE_DELAY_MS);
+      // A photo import can complete between the discard and the unmount.
+      if (isDiscarded) void deleteDraftAndPhotos();
+      else timer = setTimeout(() => void write(), WRITE_DELAY_MS);
     },
-    async discard() {
-      clearTimeout(timer);
-      // The photos stay when the row does, because the draft still references them.
-      await deleteDraft(store, identity.id)
-        .then(() => deleteUnreferencedPhotos(store, [...photosById.values()]))
-        .catch(() => undefined);
+    async clear() {
+      if (!isDiscarded) await deleteDraftAndPhotos();
+    },
+    discard() {
+      isDiscarded = true;
+      return deleteDraftAndPhotos();
     },
   };
 }

@@ -20,8 +20,10 @@ export function selectDrafts(session: Session): Promise<Draft[]> {
   return session.select().from(drafts).orderBy(desc(drafts.updatedAt));
 }
 
+/** Skips the first-run drafts, which have no period and which their own screens restore. */
 export async function getLatestDraft(store: Store): Promise<Draft | null> {
-  return (await store.database.read(selectDrafts))[0] ?? null;
+  const rows = await store.database.read(selectDrafts);
+  return rows.find((row) => row.periodId !== null) ?? null;
 }
 
 export function getDraft(store: Store, id: string): Promise<Draft | undefined> {

@@ -60,3 +60,21 @@ test.each([...FAILURES_INSIDE_STORE, ["the app frame", appFrame, "AppFrame"]])(
     expect(await screen.findByText("Sample Ward")).toBeOnTheScreen();
   },
 );
+
+test("opens Home when a screen throws on every retry", async () => {
+  await renderWithFailure(privacySection, "PrivacySection");
+  await press("Try again");
+
+  await press("Go to Home");
+
+  expect(await screen.findByText("No visits yet")).toBeOnTheScreen();
+});
+
+test("opens Home after the root stack recovers", async () => {
+  await renderWithFailure(setupStep, "useSetupStep");
+  failure.mockRestore();
+
+  await press("Go to Home");
+
+  expect(await screen.findByText("No visits yet")).toBeOnTheScreen();
+});

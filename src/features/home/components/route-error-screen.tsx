@@ -1,6 +1,6 @@
 import { use, useEffect } from "react";
 
-import { type ErrorBoundaryProps } from "expo-router";
+import { type ErrorBoundaryProps, router } from "expo-router";
 
 import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
@@ -14,6 +14,11 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
     void analytics?.track("screen_crashed", 1);
   }, [analytics, error]);
 
+  function openHome() {
+    router.replace("/");
+    void retry();
+  }
+
   return (
     <Screen hasHeader={false}>
       <EmptyState
@@ -23,6 +28,7 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
         message="This screen couldn’t be shown. Everything you saved is still on this phone."
       >
         <Button label="Try again" onPress={() => void retry()} />
+        <Button label="Go to Home" variant="secondary" onPress={openHome} />
       </EmptyState>
     </Screen>
   );

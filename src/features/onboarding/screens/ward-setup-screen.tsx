@@ -2,19 +2,22 @@ import { router } from "expo-router";
 
 import { FormScreen } from "@/components/form/form-screen";
 import { Button } from "@/components/ui/button";
+import { useDraft } from "@/features/drafts/hooks/use-draft";
 import { WardFields } from "@/features/ward/components/ward-fields";
 import { useWardForm } from "@/features/ward/hooks/use-ward-form";
 
+import { SetupDraftLoader, type SetupFormProps } from "../components/setup-draft-loader";
 import { SetupHeading } from "../components/setup-heading";
 
-export function WardSetupScreen() {
-  const { form, submit, isSaving, saveError } = useWardForm();
+function WardSetupForm({ draftIdentity, draftValues }: SetupFormProps) {
+  const { form, hasChanges, submit, isSaving, saveError } = useWardForm(draftValues);
+  const { discardDraft } = useDraft(form, draftIdentity, hasChanges);
 
   return (
     <FormScreen
       hasHeader={false}
       error={saveError}
-      footer={<Button label="Continue" isBusy={isSaving} onPress={submit} />}
+      footer={<Button label="Continue" isBusy={isSaving} onPress={() => submit(discardDraft)} />}
     >
       <SetupHeading
         stepNumber={1}
@@ -30,4 +33,8 @@ export function WardSetupScreen() {
       />
     </FormScreen>
   );
+}
+
+export function WardSetupScreen() {
+  return <SetupDraftLoader step="ward-setup" Form={WardSetupForm} />;
 }

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getPhotosDirectory } from "@/services/record-set";
 
 import { addDisbursement, createTestContext } from "@test/records";
-import { press, renderApp } from "@test/render-app";
+import { flushUpdates, press, renderApp } from "@test/render-app";
 
 import { getPhotoPath } from "../repositories/photo-files";
 
@@ -90,4 +90,37 @@ test("reports a missing file", async () => {
   await renderApp(context.services, `/edit/transaction?id=${id}`);
 
   expect(screen.getByText(/file is missing from this phone/)).toBeOnTheScreen();
+});
+
+describe("during an import", () => {
+  let completeImport;
+
+  beforeEach(async () => {
+    const { imageProcessor } = context.services;
+    const { writeJpeg } = imageProcessor;
+    const completion = new Promise((resolve) => (completeImport = resolve));
+    imageProcessor.writeJpeg = (request) => writeJpeg(request).finally(() => completion);
+    await openNewDisbursement();
+    await press("Take photo");
+  });
+
+  test("closing the form asks first and leaves no file behind", async () => {
+    await press("Close");
+    await press("Discard");
+
+    completeImport();
+    await flushUpdates();
+
+    expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  test("changing to a receipt asks first and drops the photo", async () => {
+    await press(/^Receipt ?Money/, "radio");
+    await press("Change to receipt");
+
+    completeImport();
+    await flushUpdates();
+
+    expect(await listPhotoFiles()).toEqual([]);
+  });
 });

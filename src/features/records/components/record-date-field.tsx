@@ -1,7 +1,7 @@
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 
 import { DateField } from "@/components/form/date-field";
-import type { DateRange } from "@/lib/dates";
+import { type DateRange, isDateInRange } from "@/lib/dates";
 import { useToday } from "@/services/use-today";
 
 interface RecordDateFieldProps<Values extends FieldValues> {
@@ -16,6 +16,8 @@ export function RecordDateField<Values extends FieldValues>({
   name,
   period,
 }: RecordDateFieldProps<Values>) {
-  const initialDate = useToday() > period.endDate ? period.endDate : period.startDate;
+  const today = useToday();
+  const nearestBoundary = today > period.endDate ? period.endDate : period.startDate;
+  const initialDate = isDateInRange(today, period) ? today : nearestBoundary;
   return <DateField control={control} name={name} label="Date" initialDate={initialDate} />;
 }

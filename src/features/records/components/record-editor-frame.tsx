@@ -32,9 +32,13 @@ export function RecordEditorFrame<Values extends FieldValues>({
     >
       <Stack.Screen options={{ title: session.isNew ? `New ${noun}` : capitalize(noun) }} />
       {isReadOnly && <ClosedPeriodNotice periodId={session.period.id} />}
-      {session.notice !== undefined && (
-        <Notice tone="success" isAnnounced message={session.notice} />
+      {isReadOnly && editor.hasChanges && (
+        <Notice
+          tone="warning"
+          message="This form shows changes that were never saved. Reopen the period to save them, or close the form to discard them."
+        />
       )}
+      {!isReadOnly && session.notice !== undefined && <Notice isAnnounced {...session.notice} />}
       {children}
       {!session.isNew && !isReadOnly && (
         <Button

@@ -10,14 +10,19 @@ import { getPeriodSummary } from "@/features/periods/repositories/period-summary
 import type { Period } from "@/lib/db/schema";
 import { useStore } from "@/services/services-context";
 
-import { type EditorState, type EditorTarget, loadEditorState } from "../lib/load-editor-state";
+import {
+  type EditorState,
+  type EditorTarget,
+  type NewRecord,
+  loadEditorState,
+} from "../lib/load-editor-state";
 import type { RecordDefinition } from "../lib/record-types";
 
 export interface EditorSession<Values> extends EditorState<Values> {
   definition: RecordDefinition<Values>;
   period: Period;
   /** Replaces the form with one for a new record. */
-  startNewRecord: (prefilledValues: Partial<Values>, notice: string) => void;
+  startNewRecord: (newRecord: NewRecord<Values>) => void;
 }
 
 interface RecordLoaderProps<Values> {
@@ -37,7 +42,9 @@ export function RecordLoader<Values>({
   const selectedPeriod = useSelectedPeriod().period;
   const { id } = useLocalSearchParams<{ id?: string }>();
   const [target, setTarget] = useState<EditorTarget<Values>>(() =>
-    id ? { isExisting: true, id } : { isExisting: false, id: store.createId(), prefilledValues },
+    id
+      ? { isExisting: true, id }
+      : { isExisting: false, id: store.createId(), periodId: selectedPeriod.id, prefilledValues },
   );
 
   // Read once and never cached: a form must not start from, or be reset to, outdated values.
@@ -63,8 +70,8 @@ export function RecordLoader<Values>({
     );
   }
 
-  function startNewRecord(values: Partial<Values>, notice: string) {
-    setTarget({ isExisting: false, id: store.createId(), prefilledValues: values, notice });
+  function startNewRecord(newRecord: NewRecord<Values>) {
+    setTarget({ isExisting: false, id: store.createId(), ...newRecord });
   }
 
   return <Form key={state.id} session={{ ...state, definition, period, startNewRecord }} />;

@@ -5,6 +5,7 @@ import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/features/drafts/hooks/use-draft";
+import { useIsImportingPhotos } from "@/features/photos/hooks/use-photo-import";
 import { capitalize } from "@/lib/text";
 import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
@@ -27,10 +28,11 @@ export function useRecordEditor<Values extends FieldValues>(session: EditorSessi
   const noun = useWatch({ control: form.control, compute: definition.getNoun });
   const { writeDraft, discardDraft } = useDraft(
     form,
-    { id, periodId: period.id, label: noun, pathname: definition.pathname },
+    { id, periodId: period.id, label: definition.getNoun, pathname: definition.pathname },
     hasChanges,
   );
-  const leaveScreen = useDiscardGuard(hasChanges, discardDraft);
+  const isImportingPhotos = useIsImportingPhotos();
+  const leaveScreen = useDiscardGuard(hasChanges || isImportingPhotos, discardDraft);
   const deletion = useStoreMutation(definition.deleteRecord, "record_deleted");
   // A photo import is a mutation too; saving during one would drop the photo.
   const isBusy = useIsMutating() > 0;

@@ -3,13 +3,24 @@ import { isDateInRange, toCalendarDate } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
 import { RecordNotFoundError } from "@/lib/errors";
 import type { Store } from "@/services/store";
+import type { Tone } from "@/styles/themes";
 
 import type { RecordDefinition } from "./record-types";
 
+export interface EditorNotice {
+  tone: Tone;
+  message: string;
+}
+
+export interface NewRecord<Values> {
+  periodId: string;
+  prefilledValues: Partial<Values>;
+  notice?: EditorNotice;
+}
+
 /** An existing record or draft, or a new record with optional pre-filled values. */
 export type EditorTarget<Values> =
-  | { isExisting: true; id: string }
-  | { isExisting: false; id: string; prefilledValues: Partial<Values>; notice?: string };
+  { isExisting: true; id: string } | ({ isExisting: false; id: string } & NewRecord<Values>);
 
 export interface EditorState<Values> {
   id: string;
@@ -18,7 +29,7 @@ export interface EditorState<Values> {
   savedValues: Values;
   /** `savedValues`, overlaid with the draft when there is one. */
   initialValues: Values;
-  notice: string | undefined;
+  notice: EditorNotice | undefined;
 }
 
 export async function loadEditorState<Values>(
@@ -37,15 +48,8 @@ export async function loadEditorState<Values>(
 
   if (!target.isExisting) {
     const values = { ...blankValues, ...target.prefilledValues };
-    const { notice } = target;
-    return {
-      id,
-      periodId: selectedPeriod.id,
-      isNew: true,
-      savedValues: values,
-      initialValues: values,
-      notice,
-    };
+    const { periodId, notice } = target;
+    return { id, periodId, isNew: true, savedValues: values, initialValues: values, notice };
   }
 
   const record = await definition.getRecord(store, id);
@@ -60,6 +64,6 @@ export async function loadEditorState<Values>(
     isNew: record === null,
     savedValues,
     initialValues: { ...savedValues, ...draft?.formValues },
-    notice: draft && "Your unsaved changes are back. Save to keep them.",
+    notice: draft && { tone: "info", message: "Your unsaved changes are back. Save to keep them." },
   };
 }

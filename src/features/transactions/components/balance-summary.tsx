@@ -14,7 +14,7 @@ export function BalanceSummary({ balanceText }: { balanceText: string }) {
         <AppText variant="secondary" color="textMuted">
           Balance by your records
         </AppText>
-        <AppText variant="figure" isNumeric maxFontSizeMultiplier={1.15}>
+        <AppText variant="figure" isNumeric numberOfLines={1} adjustsFontSizeToFit>
           {balanceText}
         </AppText>
       </View>

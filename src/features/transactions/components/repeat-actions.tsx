@@ -5,25 +5,23 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { getNextPeriod } from "@/features/periods/repositories/period-summary-repository";
 import type { RecordEditor } from "@/features/records/hooks/use-record-editor";
 import { formatCount } from "@/lib/text";
+import { useStoreQuery } from "@/services/store-queries";
 
-import { createRepeatValues } from "../lib/repeats";
+import { createRepeatRecord } from "../lib/repeat-record";
 import type { TransactionFormValues } from "../lib/transaction-schema";
 import { RepeatMonthlySheet } from "./repeat-monthly-sheet";
 
 /** Both actions copy the saved transaction, so they are disabled while the form has changes. */
 export function RepeatActions({ editor }: { editor: RecordEditor<TransactionFormValues> }) {
-  const { id, savedValues, startNewRecord } = editor.session;
+  const { id, period, savedValues, startNewRecord } = editor.session;
+  const { data: nextPeriod = null } = useStoreQuery(["next-period", period.id], (store) =>
+    getNextPeriod(store, period),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [addedCount, setAddedCount] = useState(0);
-
-  function startRepeat() {
-    startNewRecord(
-      createRepeatValues(savedValues),
-      "This is a copy, dated a month later. Check it, then save.",
-    );
-  }
 
   function showAddedCount(count: number) {
     setIsSheetOpen(false);
@@ -39,7 +37,7 @@ export function RepeatActions({ editor }: { editor: RecordEditor<TransactionForm
           variant="secondary"
           size="compact"
           isDisabled={editor.hasChanges}
-          onPress={startRepeat}
+          onPress={() => startNewRecord(createRepeatRecord(savedValues, period, nextPeriod))}
         />
         {savedValues.type === "receipt" && (
           <Button

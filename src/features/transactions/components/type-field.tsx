@@ -2,6 +2,7 @@ import type { UseFormReturn } from "react-hook-form";
 
 import { useField } from "@/components/form/use-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useIsImportingPhotos } from "@/features/photos/hooks/use-photo-import";
 import type { TransactionType } from "@/lib/db/schema";
 import { useServices } from "@/services/services-context";
 
@@ -10,10 +11,11 @@ import type { TransactionFormValues } from "../lib/transaction-schema";
 export function TypeField({ form }: { form: UseFormReturn<TransactionFormValues> }) {
   const { dialogs } = useServices();
   const field = useField<TransactionFormValues, TransactionType>(form.control, "type");
+  const isImportingPhotos = useIsImportingPhotos();
 
   async function changeType(type: TransactionType) {
     if (type === field.value) return;
-    if (form.getValues("photos").length > 0) {
+    if (form.getValues("photos").length > 0 || isImportingPhotos) {
       const isConfirmed = await dialogs.confirm({
         title: "Change to a receipt?",
         message: "A receipt has no voucher, so the voucher photo is deleted when you save.",

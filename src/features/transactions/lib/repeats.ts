@@ -7,8 +7,6 @@ import {
 import type { Transaction } from "@/lib/db/schema";
 import { toComparisonKey } from "@/lib/text";
 
-import type { TransactionFormValues } from "./transaction-schema";
-
 /** A payment due on a weekend or holiday can arrive this many days off, in the adjacent month. */
 const DATE_TOLERANCE_DAYS = 4;
 
@@ -17,11 +15,6 @@ type Entry = Pick<Transaction, "id" | "type" | "date" | "party" | "category">;
 export interface MonthlyRepeat {
   date: CalendarDate;
   isAlreadyEntered: boolean;
-}
-
-/** A copy dated a month later, without the voucher and the reference of the original. */
-export function createRepeatValues(values: TransactionFormValues): TransactionFormValues {
-  return { ...values, date: addCalendarMonths(values.date, 1), photos: [], reference: "" };
 }
 
 /** Lists the monthly dates after `source`, up to and including `lastDate`. */

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { addDisbursement, addReceipt, createTestContext } from "@test/records";
-import { press, renderApp } from "@test/render-app";
+import { fillField, press, renderApp } from "@test/render-app";
 
 async function renderLedger(url) {
   const context = await createTestContext();
@@ -35,6 +35,20 @@ describe("Money", () => {
 
     expect(screen.getByText("Pension fund")).toBeOnTheScreen();
     expect(screen.queryByText("Hair salon")).toBeNull();
+  });
+
+  test("shows a receipt that is saved from the disbursements", async () => {
+    await renderLedger("/money");
+    await press("Add disbursement");
+    await press(/^Receipt ?Money/, "radio");
+    await fillField("Amount", "12");
+    await fillField("Received from", "Savings bank");
+    await press(/^Category:/);
+    await press("Interest", "radio");
+
+    await press("Save receipt");
+
+    expect(screen.getByRole("button", { name: /^Savings bank/ })).toBeOnTheScreen();
   });
 });
 

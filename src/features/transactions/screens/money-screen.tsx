@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { router } from "expo-router";
 
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -7,11 +5,11 @@ import { useSelectedPeriod } from "@/features/periods/hooks/use-selected-period"
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import { RecordList } from "@/features/records/components/record-list";
 import { formatMonth, toCalendarMonth } from "@/lib/dates";
-import type { TransactionType } from "@/lib/db/schema";
 import { useStorePages } from "@/services/store-queries";
 
 import { BalanceSummary } from "../components/balance-summary";
 import { LedgerListRow } from "../components/ledger-list-row";
+import { useLedgerType } from "../hooks/use-ledger-type";
 import { addRunningTotals } from "../lib/running-totals";
 import { getLedgerPage } from "../repositories/ledger-repository";
 
@@ -32,7 +30,7 @@ const EMPTY_STATES = {
 export function MoneyScreen() {
   const { period, endingBalanceCents, receiptCents, disbursementCents } = useSelectedPeriod();
   const formatCents = useAmountFormatter();
-  const [type, setType] = useState<TransactionType>("disbursement");
+  const [type, setType] = useLedgerType();
   const pages = useStorePages(["ledger", period.id, type], (store, cursor) =>
     getLedgerPage(store, { periodId: period.id, type }, cursor),
   );

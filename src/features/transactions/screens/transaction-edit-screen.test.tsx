@@ -4,6 +4,7 @@ import { closePeriod } from "@/features/periods/repositories/period-status-repos
 import { getPeriodSummary } from "@/features/periods/repositories/period-summary-repository";
 import { toLocalDate } from "@/lib/dates";
 
+import { addNextPeriod } from "@test/periods";
 import { addDisbursement, addReceipt, createTestContext } from "@test/records";
 import { fillField, flushUpdates, pickValue, press, renderApp } from "@test/render-app";
 
@@ -146,6 +147,26 @@ describe("an existing transaction", () => {
     expect(screen.getByRole("button", { name: "Date: Feb 28, 2026" })).toBeOnTheScreen();
     expect(screen.getByLabelText("Check or reference no. (optional)")).toHaveDisplayValue("");
     expect(screen.queryByRole("button", { name: /^View photo/ })).toBeNull();
+  });
+
+  test("is repeated into the next period from the period's last month", async () => {
+    const { id } = await addReceipt(context, { date: "2026-12-03" });
+    const nextPeriodId = await addNextPeriod(context);
+    await openEditor(`id=${id}`);
+
+    await press("Repeat");
+    await press("Save receipt");
+
+    expect((await getPeriodSummary(context.store, nextPeriodId)).receiptCents).toBe(25000);
+  });
+
+  test("is repeated without a date when no period has the next month", async () => {
+    await openEditor(`id=${(await addReceipt(context, { date: "2026-12-03" })).id}`);
+
+    await press("Repeat");
+
+    expect(screen.getByRole("button", { name: "Date: Choose" })).toBeOnTheScreen();
+    expect(screen.getByText(/Jan 3, 2027, after this period ends/)).toBeOnTheScreen();
   });
 
   test("is repeated monthly up to today, skipping an entered month", async () => {

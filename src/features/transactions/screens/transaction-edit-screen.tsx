@@ -32,7 +32,11 @@ function TransactionForm({ session }: { session: EditorSession<TransactionFormVa
 
   function saveAndAddAnother() {
     editor.save(({ party, date }) =>
-      session.startNewRecord({ type, date }, `Saved: ${party.trim()}. Here is a new form.`),
+      session.startNewRecord({
+        periodId: session.periodId,
+        prefilledValues: { type, date },
+        notice: { tone: "success", message: `Saved: ${party.trim()}. Here is a new form.` },
+      }),
     );
   }
 
