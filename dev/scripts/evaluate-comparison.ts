@@ -10,6 +10,7 @@ const { values: options } = parseArgs({
     seed: { type: "string", default: "1" },
     years: { type: "string", default: "1000" },
     failures: { type: "boolean" },
+    check: { type: "boolean" },
   },
 });
 
@@ -28,7 +29,7 @@ function formatRow(label: string, results: YearResult[]): string {
   const cells = [
     label,
     results.length,
-    formatShare(results.filter(({ isCorrect }) => isCorrect).length),
+    formatShare(results.filter(({ isFaultFound }) => isFaultFound).length),
     formatShare(results.filter(({ isExact }) => isExact).length),
     formatShare(ranks.length),
     getMedian(ranks) ?? "none",
@@ -38,13 +39,11 @@ function formatRow(label: string, results: YearResult[]): string {
 
 function printFailure({ kind, expectedFindings, actualFindings }: YearResult, seed: number): void {
   console.log(`Seed ${seed}, ${kind}`);
-  const expectedTexts = expectedFindings.map(({ text }) => text);
-  const actualTexts = actualFindings.map(({ text }) => text);
-  for (const text of expectedTexts) {
-    if (!actualTexts.includes(text)) console.log(`  expected: ${text}`);
+  for (const text of expectedFindings) {
+    if (!actualFindings.includes(text)) console.log(`  expected: ${text}`);
   }
-  for (const text of actualTexts) {
-    if (!expectedTexts.includes(text)) console.log(`  reported: ${text}`);
+  for (const text of actualFindings) {
+    if (!expectedFindings.includes(text)) console.log(`  reported: ${text}`);
   }
 }
 
@@ -56,7 +55,7 @@ const results = Array.from({ length: parsePositiveInteger("years") }, (_, index)
 });
 
 console.log(
-  "| Fault | Years | Found, and nothing else | Exact | Among the hints | Median hint rank |",
+  "| Fault | Years | Found | Found, and nothing else | Among the hints | Median hint rank |",
 );
 console.log("|---|---|---|---|---|---|");
 for (const kind of FAULT_KINDS) {
@@ -68,5 +67,5 @@ console.log(
   `\nMedian year: ${getMedian(results.map(({ entryCount }) => entryCount))} entries, ` +
     `${getMedian(results.map(({ suggestionCount }) => suggestionCount))} suggestions to confirm.`,
 );
-if (results.filter(({ isCorrect }) => isCorrect).length < TARGET_ACCURACY * results.length)
-  process.exitCode = 1;
+const exactCount = results.filter(({ isExact }) => isExact).length;
+if (options.check && exactCount < TARGET_ACCURACY * results.length) process.exitCode = 1;

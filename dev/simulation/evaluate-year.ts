@@ -15,28 +15,28 @@ import { PERIOD, type Payment, generatePayments } from "./generate-year";
 import { type Fault, type FaultKind, injectFault } from "./inject-fault";
 import { writeBankCsv } from "./write-bank-csv";
 
-interface Finding {
-  text: string;
-  /** For an entry without a bank row: its amount and category, which equal payments share. */
-  seriesKey?: string;
-}
-
 export interface YearResult {
   kind: FaultKind;
   entryCount: number;
   suggestionCount: number;
-  expectedFindings: Finding[];
-  actualFindings: Finding[];
+  expectedFindings: string[];
+  actualFindings: string[];
   /** One-based; null when the first three hints do not lead to the faulty entry. */
   hintRank: number | null;
+  isFaultFound: boolean;
   /** The findings are exactly the fault and the entries that had not cleared. */
   isExact: boolean;
-  /** As `isExact`, but an uncleared entry may be mistaken for an equal one of its series. */
-  isCorrect: boolean;
 }
 
-function describeRow({ date, amountCents, description }: Omit<BankRow, "memo" | "checkNumber">) {
-  return `row ${date} ${amountCents} ${description.replace(/\s+/g, " ").trim()}`;
+/** Rows that differ only in the bank's serial number are the same to the guardian. */
+function describeRow({ date, amountCents, description, checkNumber }: Omit<BankRow, "memo">) {
+  const payeeText = description
+    .replace(/[\d/\s]+/g, " ")
+    .trim()
+    .split(" ")
+    .slice(0, 4)
+    .join(" ");
+  return `row ${date} ${amountCents} ${checkNumber || payeeText}`;
 }
 
 /** Either of two entries for the same payment is the one that was made twice. */
@@ -46,49 +46,33 @@ function describeEntry(entry: Transaction, { kind, faultyEntry, payment }: Fault
   return `entry ${date} ${getSignedCents(entry)} ${party}`;
 }
 
-function toEntryFinding(entry: Transaction, fault: Fault): Finding {
-  const seriesKey = `${entry.category} ${getSignedCents(entry)}`;
-  return { text: describeEntry(entry, fault), seriesKey };
-}
-
 /** An entry within the file's dates whose payment posted outside them is really absent from it. */
-function listUnclearedFindings(payments: Payment[], fault: Fault, fileRange: DateRange): Finding[] {
+function listUnclearedFindings(payments: Payment[], fault: Fault, fileRange: DateRange): string[] {
   return payments
     .filter(
       ({ entry }) => isDateInRange(entry.date, PERIOD) && isDateInRange(entry.date, fileRange),
     )
     .filter(({ posting }) => !isDateInRange(posting.date, fileRange))
-    .map(({ entry }) => toEntryFinding(entry, fault));
+    .map(({ entry }) => describeEntry(entry, fault));
 }
 
-function getFaultFinding(fault: Fault): Finding {
+function getFaultFinding(fault: Fault): string {
   const { kind, payment, faultyEntry } = fault;
   const parts = [
     faultyEntry && describeEntry(faultyEntry, fault),
     kind !== "enteredTwice" && kind !== "neverPaid" && describeRow(payment.posting),
   ];
-  return { text: parts.filter(Boolean).join(" differs from ") };
+  return parts.filter(Boolean).join(" differs from ");
 }
 
-function listActualFindings(comparison: Comparison, fault: Fault): Finding[] {
+function listActualFindings(comparison: Comparison, fault: Fault): string[] {
   return [
-    ...comparison.unmatchedRows.map((row) => ({ text: describeRow(row) })),
-    ...comparison.unmatchedEntries.map((entry) => toEntryFinding(entry, fault)),
-    ...comparison.amountDifferences.map(({ entry, row }) => ({
-      text: `${describeEntry(entry, fault)} differs from ${describeRow(row)}`,
-    })),
-  ];
-}
-
-function judgeFindings(actual: Finding[], faultFinding: Finding, uncleared: Finding[]) {
-  const faultIndex = actual.findIndex(({ text }) => text === faultFinding.text);
-  const others = actual.filter((_, index) => index !== faultIndex);
-  const hasEqualValues = (field: keyof Finding) => {
-    const joinValues = (findings: Finding[]) =>
-      JSON.stringify(findings.map((finding) => finding[field]).sort());
-    return faultIndex >= 0 && joinValues(others) === joinValues(uncleared);
-  };
-  return { isExact: hasEqualValues("text"), isCorrect: hasEqualValues("seriesKey") };
+    ...comparison.unmatchedRows.map(describeRow),
+    ...comparison.unmatchedEntries.map((entry) => describeEntry(entry, fault)),
+    ...comparison.amountDifferences.map(
+      ({ entry, row }) => `${describeEntry(entry, fault)} differs from ${describeRow(row)}`,
+    ),
+  ].sort();
 }
 
 export function evaluateYear(seed: number): YearResult {
@@ -111,13 +95,15 @@ export function evaluateYear(seed: number): YearResult {
   const actualFindings = listActualFindings(comparison, fault);
   const faultFinding = getFaultFinding(fault);
   const uncleared = listUnclearedFindings(payments, fault, statement.dateRange ?? PERIOD);
+  const expectedFindings = [faultFinding, ...uncleared].sort();
   return {
     kind: fault.kind,
     entryCount: entries.filter(({ date }) => isDateInRange(date, PERIOD)).length,
     suggestionCount: comparison.suggestions.length,
-    expectedFindings: [faultFinding, ...uncleared],
+    expectedFindings,
     actualFindings,
-    ...judgeFindings(actualFindings, faultFinding, uncleared),
+    isFaultFound: actualFindings.includes(faultFinding),
+    isExact: actualFindings.join("\n") === expectedFindings.join("\n"),
     hintRank: findHintRank(payments, fault),
   };
 }

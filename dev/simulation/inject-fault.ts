@@ -32,6 +32,12 @@ const FAULT_GROUPS: FaultKind[][] = [
   ["swappedDigits", "wrongDigit", "slippedDecimal", "wrongType"],
 ];
 
+/**
+ * By design, an entry outside the file's dates is not reported, and a CSV file's first date is the
+ * first day on which the bank is open. The last days leave room for a second entry.
+ */
+const FAULT_RANGE = { startDate: "2026-01-02", endDate: "2026-12-29" };
+
 function mistypeAmount(random: Random, kind: FaultKind, cents: number): number {
   if (kind === "slippedDecimal") {
     return random.pickItem([cents * 10, cents * 100, cents / 10].filter(Number.isInteger));
@@ -53,7 +59,7 @@ function createFaultyEntry(random: Random, kind: FaultKind, entry: Transaction) 
     case "enteredTwice":
       return { ...extraEntry, date: addCalendarDays(entry.date, random.pickItem([0, 0, 1, 2])) };
     case "neverPaid": {
-      const date = addCalendarDays(PERIOD.startDate, random.pickInteger(0, 364));
+      const date = addCalendarDays(FAULT_RANGE.startDate, random.pickInteger(0, 361));
       return { ...extraEntry, date, amountCents: random.pickInteger(500, 20_000), reference: null };
     }
     case "wrongType":
@@ -69,8 +75,7 @@ export function injectFault(random: Random, payments: Payment[]): Fault {
   const payment = random.pickItem(
     payments.filter(
       ({ entry, posting }) =>
-        isDateInRange(entry.date, PERIOD) &&
-        isDateInRange(addCalendarDays(entry.date, 2), PERIOD) &&
+        isDateInRange(entry.date, FAULT_RANGE) &&
         isDateInRange(posting.date, PERIOD) &&
         (kind !== "swappedDigits" || !/^(\d)\1\1+$/.test(String(entry.amountCents))),
     ),

@@ -13,7 +13,7 @@ const MIN_DISTINCT_GAP_DAYS = 20;
 export interface DayRange {
   firstDay: number;
   lastDay: number;
-  /** Interpolated by check number; null without a neighbor on both sides. */
+  /** Estimated from the check number; null without any certain neighbor. */
   likeliestDay: number | null;
 }
 
@@ -68,9 +68,11 @@ function listDistinctEntries(entries: EntryItem[]): Set<EntryItem> {
   );
 }
 
-function estimateWritingDay(lower?: Anchor, upper?: Anchor): DayRange {
+function estimateWritingDay(daysPerCheck: number, lower?: Anchor, upper?: Anchor): DayRange {
   const range = { firstDay: lower?.day ?? -Infinity, lastDay: upper?.day ?? Infinity };
-  if (!lower || !upper) return { ...range, likeliestDay: null };
+  if (!upper)
+    return { ...range, likeliestDay: lower ? lower.day + lower.numberGap * daysPerCheck : null };
+  if (!lower) return { ...range, likeliestDay: upper.day - upper.numberGap * daysPerCheck };
   const share = lower.numberGap / (lower.numberGap + upper.numberGap);
   return { ...range, likeliestDay: lower.day + share * (upper.day - lower.day) };
 }
@@ -105,12 +107,13 @@ export function findCheckWritingDays(
   }
 
   const checks = listChecks(rows);
+  const daysPerCheck = ((rows.at(-1)?.day ?? 0) - (rows[0]?.day ?? 0)) / checks.length;
   const lowerAnchors = findPrecedingAnchors(checks);
   const upperAnchors = findPrecedingAnchors([...checks].reverse());
   return new Map(
     checks.map((check) => [
       check,
-      estimateWritingDay(lowerAnchors.get(check), upperAnchors.get(check)),
+      estimateWritingDay(daysPerCheck, lowerAnchors.get(check), upperAnchors.get(check)),
     ]),
   );
 }

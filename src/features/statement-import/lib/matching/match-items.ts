@@ -17,7 +17,7 @@ export interface MatchItem<Source> {
   checkNumber: string | null;
   /** The starts of the words that can identify the payee. */
   payeeTokens: string[];
-  /** Equal for items with the same payee text, apart from numbers and dates. */
+  /** The first words of the payee, which stay the same when a bank cuts or numbers its text. */
   payeeKey: string;
 }
 
@@ -73,7 +73,13 @@ function describePayee(text: string) {
     const joinedWord = (word + (words[index + 1] ?? "")).slice(0, TOKEN_LENGTH);
     return word.length > 2 ? [word, joinedWord] : [];
   });
-  return { payeeTokens: [...new Set(tokens)].slice(0, MAX_TOKEN_COUNT), payeeKey: words.join(" ") };
+  const namingWords = words.filter((word) => word.length > 2 && !GENERIC_WORDS.has(word));
+  return {
+    payeeTokens: [...new Set(tokens)].slice(0, MAX_TOKEN_COUNT),
+    payeeKey: (namingWords.length > 0 ? namingWords.slice(0, 2) : words)
+      .map((word) => word.slice(0, TOKEN_LENGTH))
+      .join(" "),
+  };
 }
 
 function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {

@@ -7,7 +7,7 @@ export function listIntendedAmounts(amountCents: number): number[] {
   const cents = Math.abs(amountCents);
   const magnitudes = [10, 100, 1000].flatMap((factor) => [cents * factor, cents / factor]);
 
-  for (let unit = 1; unit <= Math.max(cents * 10, 100); unit *= 10) {
+  for (let unit = 1; unit <= cents * 100; unit *= 10) {
     const digit = Math.floor(cents / unit) % 10;
     const nextDigit = Math.floor(cents / unit / 10) % 10;
     magnitudes.push(cents + 9 * unit * (digit - nextDigit));

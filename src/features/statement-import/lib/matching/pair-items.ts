@@ -34,10 +34,10 @@ function createScoredPair(entry: EntryItem, row: RowItem, statistics: PairStatis
 function mayHaveSamePayee(entry: EntryItem, row: RowItem, statistics: PairStatistics): boolean {
   if (measurePayeeOverlap(entry, row) > 0) return true;
   const { aliasCount, payeeCount } = statistics.countAliasPairs(entry, row);
-  return (
-    aliasCount > payeeCount / 4 ||
-    (row.payeeTokens.length === 0 && (aliasCount > 0 || payeeCount < MIN_KNOWN_PAYEE_PAIR_COUNT))
-  );
+  const isUnnamed = row.payeeTokens.length === 0;
+  if (aliasCount > (isUnnamed ? 0 : payeeCount / 4)) return true;
+  const isNewPayee = payeeCount < MIN_KNOWN_PAYEE_PAIR_COUNT;
+  return isNewPayee && (isUnnamed || statistics.isCategoryAlias(entry, row));
 }
 
 function classifyPairs(pairs: ItemPair[]) {

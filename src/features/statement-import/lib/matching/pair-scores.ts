@@ -22,6 +22,8 @@ const ALIAS_PRIOR = 0.1;
 export interface PairStatistics {
   /** How many other entries of the payee paired at all, and with the row's text. */
   countAliasPairs(entry: EntryItem, row: RowItem): { aliasCount: number; payeeCount: number };
+  /** True when the row's text paired with any entry of the entry's category. */
+  isCategoryAlias(entry: EntryItem, row: RowItem): boolean;
   getTypicalDelayDays(row: RowItem): number;
   checkWritingDays: Map<RowItem, DayRange>;
 }
@@ -40,6 +42,8 @@ export function createPairStatistics(
     const aliases = groupBy(payeePairs, ({ row }) => row.payeeKey);
     payees.set(payeeKey, { count: payeePairs.length, aliases });
   }
+  const getCategoryKey = ({ entry, row }: ItemPair) => `${entry.source.category}|${row.payeeKey}`;
+  const categoryKeys = new Set(pairs.map(getCategoryKey));
   const delays = new Map<string, number>();
   for (const [payeeKey, rowPairs] of groupBy(pairs, ({ row }) => row.payeeKey)) {
     const dayCounts = rowPairs.map(({ entry, row }) =>
@@ -59,6 +63,7 @@ export function createPairStatistics(
         payeeCount: (payee?.count ?? 0) - Number(ownRow !== undefined),
       };
     },
+    isCategoryAlias: (entry, row) => categoryKeys.has(getCategoryKey({ entry, row })),
     getTypicalDelayDays: (row) => delays.get(row.payeeKey) ?? getDefaultDelayDays(row),
     checkWritingDays,
   };
@@ -99,7 +104,7 @@ function getSequenceCost({ day }: EntryItem, range: DayRange | undefined): numbe
 function getUnpairedEntryCost(entry: EntryItem, row: RowItem): number {
   if (entry.daysAfterFileStart < 0)
     return row.isCheck ? 0 : Math.max(-4, entry.daysAfterFileStart / 2);
-  const typicalDays = row.isCheck ? 2 * TYPICAL_CHECK_DELAY_DAYS : TYPICAL_CARD_DELAY_DAYS;
+  const typicalDays = getDefaultDelayDays(row);
   const startCost = EARLY_POSTING_COST + entry.daysAfterFileStart;
   return Math.min(
     entry.mayBeDuplicate ? UNPAIRED_DUPLICATE_COST : UNPAIRED_COST,
