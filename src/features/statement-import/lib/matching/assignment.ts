@@ -27,7 +27,7 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
   E
 > {
   /** `loss` is the change in total score, negated, of the best path that ends with `edge`. */
-  type Path = { edge: E; loss: number; isSettled: boolean };
+  type Path = { edge: E; loss: number; owner: E | undefined; isSettled: boolean };
 
   const edgesByEntry = new Map<Entry, E[]>();
   const pairByEntry = new Map<Entry, E>();
@@ -37,12 +37,14 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
 
   function extendPaths(paths: Map<Row, Path>, entry: Entry, baseLoss: number, maxLoss: number) {
     for (const edge of edgesByEntry.get(entry) ?? []) {
+      if (baseLoss - edge.score >= maxLoss) break;
       const loss = baseLoss + (prices.get(edge.row) ?? 0) - edge.score;
       if (loss >= maxLoss) continue;
       const path = paths.get(edge.row);
       if (path && (path.isSettled || path.loss <= loss)) continue;
-      paths.set(edge.row, { edge, loss, isSettled: false });
-      if (!pairByRow.has(edge.row)) maxLoss = loss;
+      const owner = pairByRow.get(edge.row);
+      paths.set(edge.row, { edge, loss, owner, isSettled: false });
+      if (!owner) maxLoss = loss;
     }
   }
 
@@ -55,10 +57,10 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
       let next: Path | undefined;
       for (const path of paths.values()) {
         if (path.isSettled || path.loss >= best.loss) continue;
-        if (!pairByRow.has(path.edge.row)) best = { path, loss: path.loss };
+        if (!path.owner) best = { path, loss: path.loss };
         else if (!next || path.loss < next.loss) next = path;
       }
-      const owner = next && pairByRow.get(next.edge.row);
+      const owner = next?.owner;
       if (!next || !owner || next.loss >= best.loss) return best;
       if (settledCount === MAX_SETTLED_ROW_COUNT) return { path: best.path, loss: next.loss };
 
@@ -70,14 +72,18 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
   }
 
   function addEntry(entry: Entry, edges: E[]): void {
-    edgesByEntry.set(entry, edges);
+    // With the best edge first, the search discards most of the others at once.
+    edgesByEntry.set(
+      entry,
+      edges.sort((first, second) => second.score - first.score),
+    );
     const paths = new Map<Row, Path>();
     const best = findBestPath(paths, entry);
-    for (const [row, { loss, isSettled }] of paths) {
+    paths.forEach(({ loss, isSettled }, row) => {
       if (isSettled) prices.set(row, (prices.get(row) ?? 0) + best.loss - loss);
-    }
+    });
 
-    const displacedEdge = best.path && pairByRow.get(best.path.edge.row);
+    const displacedEdge = best.path?.owner;
     if (displacedEdge) pairByEntry.delete(displacedEdge.entry);
     for (let edge = best.path?.edge; edge;) {
       const vacatedEdge = pairByEntry.get(edge.entry);

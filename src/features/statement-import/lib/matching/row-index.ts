@@ -2,7 +2,7 @@ import { groupByKeys } from "../collections";
 import type { RowItem } from "./match-items";
 
 /** A guardian can date an entry after the bank does, and benefits arrive before a holiday. */
-export const MAX_EARLY_DAYS = 7;
+const MAX_EARLY_DAYS = 7;
 const MAX_CANDIDATE_COUNT = 16;
 const CROWDED_CANDIDATE_COUNT = 8;
 
