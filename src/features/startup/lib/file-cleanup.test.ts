@@ -20,6 +20,17 @@ describe("start-up cleanup", () => {
     expect(listFiles(services)).toEqual(["documents/records-1/wardbook.db"]);
   });
 
+  test("deletes the photos and PDFs that a killed process left in the libraries' caches", async () => {
+    const { services } = await createTestContext();
+    for (const path of ["ImagePicker/a.heic", "ImageManipulator/b.jpg", "Print/c.pdf"]) {
+      await services.files.writeBytes(`cache/${path}`, new Uint8Array(1));
+    }
+
+    await launchStore(services);
+
+    expect(listFiles(services, "cache")).toEqual([]);
+  });
+
   test("deletes an unreferenced photo and keeps a voucher", async () => {
     const context = await createTestContext();
     const { values } = await addDisbursement(context);

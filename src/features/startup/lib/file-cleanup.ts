@@ -12,6 +12,12 @@ import {
 } from "@/services/record-set";
 import type { Store } from "@/services/store";
 
+/**
+ * Where expo-image-picker, expo-image-manipulator and expo-print write. A killed process leaves
+ * worksheets there, and original photos with their location data.
+ */
+const LIBRARY_CACHE_DIRECTORIES = ["cache/ImagePicker", "cache/ImageManipulator", "cache/Print"];
+
 /** Never rejects: the next launch repeats it. */
 export async function removeTemporaryFiles(files: FileStore): Promise<void> {
   await Promise.allSettled([files.remove(CACHE_DIRECTORY), files.remove(STAGING_DIRECTORY)]);
@@ -36,13 +42,15 @@ async function removeUnreferencedPhotos(store: Store): Promise<void> {
 }
 
 /**
- * Deletes unreferenced photos and PDFs, and superseded record sets. It must start before a form
- * can import a photo, and can finish in the background. Never rejects: the next launch repeats it.
+ * Deletes unreferenced photos and PDFs, superseded record sets and the libraries' cached copies.
+ * It must start after attachPendingPhotos and before a form can import a photo, and can finish in
+ * the background. Never rejects: the next launch repeats it.
  */
 export async function removeUnreferencedFiles(store: Store): Promise<void> {
   await Promise.allSettled([
     removeUnreferencedPhotos(store),
     deleteUnreferencedReports(store),
     removeSupersededRecordSets(store.files),
+    ...LIBRARY_CACHE_DIRECTORIES.map((directory) => store.files.remove(directory)),
   ]);
 }
