@@ -1,6 +1,8 @@
 import { cpSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { sql } from "drizzle-orm";
+
 import { getSelectedPeriodSummary } from "@/features/periods/repositories/period-summary-repository";
 import { getPhotoPath } from "@/features/photos/repositories/photo-files";
 import { getTransaction } from "@/features/transactions/repositories/transaction-repository";
@@ -28,10 +30,22 @@ async function restoreBackupFixture() {
   return launchStore(services);
 }
 
+function readSchema({ database }) {
+  return database.read((session) =>
+    session.values(sql`SELECT name, sql FROM sqlite_schema ORDER BY name`),
+  );
+}
+
 describe.each([
   ["database", openDatabaseFixture],
   ["backup", restoreBackupFixture],
 ])("the format 1 %s", (_, openFixture) => {
+  test("migrates to the schema of a new database", async () => {
+    const expectedSchema = await readSchema(await launchStore(createTestServices()));
+
+    expect(await readSchema(await openFixture())).toEqual(expectedSchema);
+  });
+
   test("has its closed period and balances", async () => {
     expect(await getSelectedPeriodSummary(await openFixture())).toMatchObject({
       period: { startDate: "2026-01-01", status: "closed" },

@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
+import { saveStatement } from "@/features/reconciliation/repositories/statement-repository";
+
 import { addConditionEntry, addDecision, addVisit } from "@test/care-records";
 import { addDisbursement, createTestContext } from "@test/records";
 import { fillField, press, renderApp } from "@test/render-app";
@@ -33,6 +35,7 @@ const EDITORS = [
   ["reminder", editReminder, "Days before", "43", ",43,"],
   ["plans", () => "/edit/plans", "Summary and plans for next period", "No move", "No move"],
   ["ward", () => "/settings/ward", "Ward’s name", "Renamed Ward", "Renamed Ward"],
+  ["accounts", () => "/reconcile/accounts", "Account 1 closing balance", "654.32", "65432"],
 ];
 
 async function readRecordRows(store) {
@@ -40,29 +43,76 @@ async function readRecordRows(store) {
   return JSON.stringify(recordRows);
 }
 
-test.each(EDITORS)(
-  "SQLITE_FULL leaves the %s form intact, and the save succeeds once space returns",
-  async (_, getUrl, label, text, storedText) => {
+/** Launches the app at `url`, and returns the connection that it opened. */
+async function renderWithConnection({ services }, url) {
+  const open = jest.spyOn(services.sqlDriver, "open");
+  await renderApp(services, url);
+  return open.mock.results[0].value;
+}
+
+/** Presses `buttonName` on a full disk, calls `expectFormIntact`, then presses it with free space. */
+async function expectSaveRecovery({ store, connection, buttonName, expectFormIntact, storedText }) {
+  const expectedRows = await readRecordRows(store);
+  expect(expectedRows).not.toContain(storedText);
+  await connection.execute(FILL_DISK_SQL);
+
+  await press(buttonName);
+
+  expect(screen.getByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
+  expectFormIntact();
+  expect(await readRecordRows(store)).toBe(expectedRows);
+
+  await connection.execute(FREE_DISK_SQL);
+  await press(buttonName);
+
+  expect(screen.queryByText(STORAGE_FULL_MESSAGE)).toBeNull();
+  expect(await readRecordRows(store)).toContain(storedText);
+}
+
+describe("SQLITE_FULL leaves the form intact, and the save succeeds once space returns", () => {
+  test.each(EDITORS)("%s", async (_, getUrl, label, text, storedText) => {
     const context = await createTestContext();
-    const { services, store } = context;
-    const url = await getUrl(context);
-    const open = jest.spyOn(services.sqlDriver, "open");
-    await renderApp(services, url);
-    const connection = await open.mock.results[0].value;
+    const connection = await renderWithConnection(context, await getUrl(context));
     await fillField(label, text);
-    const expectedRows = await readRecordRows(store);
-    await connection.execute(FILL_DISK_SQL);
 
-    await press(/^Save/);
+    await expectSaveRecovery({
+      store: context.store,
+      connection,
+      buttonName: /^Save/,
+      expectFormIntact: () => expect(screen.getByLabelText(label)).toHaveDisplayValue(text),
+      storedText,
+    });
+  });
 
-    expect(screen.getByText(STORAGE_FULL_MESSAGE)).toBeOnTheScreen();
-    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
-    expect(await readRecordRows(store)).toBe(expectedRows);
+  test("statement balance", async () => {
+    const context = await createTestContext({ beginningBalance: "765.43" });
+    const connection = await renderWithConnection(context, "/reconcile");
+    await fillField("Statement balance", "765.43");
 
-    await connection.execute(FREE_DISK_SQL);
-    await press(/^Save/);
+    await expectSaveRecovery({
+      store: context.store,
+      connection,
+      buttonName: "Mark reconciled",
+      expectFormIntact: () =>
+        expect(screen.getByLabelText("Statement balance")).toHaveDisplayValue("765.43"),
+      storedText: '"reconciled"',
+    });
+  });
 
-    expect(screen.queryByText(STORAGE_FULL_MESSAGE)).toBeNull();
-    expect(await readRecordRows(store)).toContain(storedText);
-  },
-);
+  test("uncleared entries", async () => {
+    const context = await createTestContext();
+    const { store, periodId } = context;
+    const { id } = await addDisbursement(context);
+    await saveStatement(store, periodId, { accounts: [{ name: "Checking", balance: "1.00" }] });
+    const connection = await renderWithConnection(context, "/reconcile/uncleared");
+    await press(/paid out/, "checkbox");
+
+    await expectSaveRecovery({
+      store,
+      connection,
+      buttonName: /^Save/,
+      expectFormIntact: () => expect(screen.getByRole("checkbox")).toBeChecked(),
+      storedText: JSON.stringify([periodId, id]),
+    });
+  });
+});
