@@ -10,9 +10,13 @@ export async function downloadBackup(page: Page): Promise<Buffer> {
   return readFile(await (await download).path());
 }
 
-export async function chooseBackupFile(page: Page, buffer: Buffer): Promise<void> {
+export async function chooseBackupFile(
+  page: Page,
+  bytes: Uint8Array,
+  name = "Wardbook-backup.zip",
+): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Choose backup file");
-  const file = { name: "Wardbook-backup.zip", mimeType: "application/zip", buffer };
+  const file = { name, mimeType: "application/zip", buffer: Buffer.from(bytes) };
   await (await fileChooser).setFiles(file);
 }

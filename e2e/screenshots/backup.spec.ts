@@ -53,10 +53,6 @@ test("restore", async ({ page }) => {
   await openRestore(page);
   await captureScreen(page, "restore");
 
-  await chooseBackupFile(page, backup.subarray(0, 1000));
-  await page.getByText("Couldn’t restore").waitFor();
-  await captureState(page, "restore-incomplete-file");
-
   await chooseBackupFile(page, backup);
   await page.getByText("In this backup").waitFor();
   await captureScreen(page, "restore-preview");
@@ -100,4 +96,27 @@ test("start-up failure", async ({ page }) => {
   await chooseBackupFile(page, backup);
   await page.getByText("In this backup").waitFor();
   await captureState(page, "startup-restore-preview");
+});
+
+test("start-up failure causes", async ({ page }) => {
+  await openPreview(page, "empty");
+  await changePreviewState(page, { isDatabaseFailing: true });
+  await page.reload();
+  await page.getByText("Nothing has been deleted").waitFor();
+  await captureState(page, "startup-error-unreadable");
+
+  await pressButton(page, "Start again with no records");
+  await captureState(page, "startup-set-aside-confirmation");
+  await pressButton(page, "Cancel");
+
+  await changePreviewState(page, { isDatabaseFailing: false });
+  await page.evaluate(async () => {
+    const { sqlDriver } = window.preview.services;
+    const connection = await sqlDriver.open("documents/records-1/wardbook.db");
+    await connection.execute("PRAGMA user_version = 99");
+    await connection.writeSnapshot("documents/records-1/wardbook.db");
+  });
+  await pressButton(page, "Try again");
+  await page.getByText("newer Wardbook").waitFor();
+  await captureState(page, "startup-error-newer-version");
 });

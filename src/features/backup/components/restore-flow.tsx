@@ -8,6 +8,7 @@ import { useRestore } from "../hooks/use-restore";
 import { getRestoreErrorMessage } from "../lib/backup-errors";
 import { formatTimestamp } from "../lib/backup-text";
 import type { StagedRestore } from "../repositories/restore-repository";
+import { Introduction } from "./introduction";
 import { OutcomeState } from "./outcome-state";
 import { ProgressState } from "./progress-state";
 import { RestorePreview } from "./restore-preview";
@@ -90,7 +91,9 @@ export function RestoreFlow({ currentStore, currentWardName, onBack }: RestoreFl
           {currentWardName !== undefined && (
             <Notice tone="warning" message={getReplacementWarning(currentWardName, state.staged)} />
           )}
-          {!currentStore && <Notice message={UNREADABLE_RECORDS_MESSAGE} />}
+          {!currentStore && (
+            <Introduction title="Restore this backup?" message={UNREADABLE_RECORDS_MESSAGE} />
+          )}
           <RestorePreview staged={state.staged} />
           <Button
             label="Choose another file"

@@ -1,7 +1,8 @@
 import type { ZipEntry } from "@/services/zip-archiver";
 
-import { InvalidBackupError } from "./backup-errors";
+import { InvalidBackupError, type InvalidBackupReason } from "./backup-errors";
 import {
+  ARCHIVE_NAME_PREFIX,
   DATABASE_PATH,
   FORMAT_VERSION,
   MANIFEST_PATH,
@@ -30,15 +31,37 @@ export function assertExtractable(entries: ZipEntry[]): void {
   if (entries.some(({ path }) => UNSAFE_PATH_PATTERN.test(path))) {
     throw new InvalidBackupError("unsafePath");
   }
-  const manifestEntries = entries.filter(({ path }) => path === MANIFEST_PATH);
-  if (manifestEntries.length === 0) {
-    const hasDatabase = entries.some(({ path }) => path === DATABASE_PATH);
-    throw new InvalidBackupError(hasDatabase ? "missingFile" : "notBackup");
-  }
-  if (sumByteCounts(manifestEntries) > MAX_MANIFEST_BYTE_COUNT) {
-    throw new InvalidBackupError("tooLarge");
-  }
   assertWithinLimits(entries);
+}
+
+function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1);
+}
+
+/**
+ * Returns the prefix of the backup's entry paths: "" as the app writes it, or a wrapping
+ * "directory/" after a desktop has unzipped and zipped it again.
+ */
+export function findEntryPrefix(entries: ZipEntry[]): string {
+  const fileNames = entries.map(({ path }) => getFileName(path));
+  const [manifestEntry, secondManifestEntry] = entries.filter(
+    ({ path }) => getFileName(path) === MANIFEST_PATH,
+  );
+  if (!manifestEntry) {
+    if (fileNames.includes(DATABASE_PATH)) throw new InvalidBackupError("missingFile");
+    const hasArchive = fileNames.some((name) => name.startsWith(ARCHIVE_NAME_PREFIX));
+    throw new InvalidBackupError(hasArchive ? "nestedBackup" : "notBackup");
+  }
+  if (secondManifestEntry) throw new InvalidBackupError("nestedBackup");
+  if (manifestEntry.byteCount > MAX_MANIFEST_BYTE_COUNT) throw new InvalidBackupError("tooLarge");
+  return manifestEntry.path.slice(0, -MANIFEST_PATH.length);
+}
+
+/** The archiver fails alike for a truncated zip and for a file of another type. */
+export function classifyUnlistableFile(fileName: string): InvalidBackupReason {
+  if (fileName === MANIFEST_PATH || fileName === DATABASE_PATH) return "unzippedBackup";
+  const isArchiveName = /\.zip$/i.test(fileName) || fileName.startsWith(ARCHIVE_NAME_PREFIX);
+  return isArchiveName ? "truncated" : "notBackup";
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -60,21 +83,23 @@ export function parseManifest(bytes: Uint8Array): Manifest {
 }
 
 function isPhotoPath(path: string): boolean {
-  const fileName = path.slice(path.lastIndexOf("/") + 1);
+  const fileName = getFileName(path);
   return path === getPhotoEntryPath(fileName) && PHOTO_FILE_NAME_PATTERN.test(fileName);
 }
 
-/** An extra entry is refused too: SQLite would apply a "wardbook.db-journal" to the database. */
-export function assertEntriesMatchManifest(entries: ZipEntry[], manifest: Manifest): void {
-  const actualPaths = new Set(entries.flatMap((entry) => (entry.isDirectory ? [] : entry.path)));
-  const expectedPaths = new Set(manifest.files.map(({ path }) => path));
-  actualPaths.delete(MANIFEST_PATH);
-
-  if ([DATABASE_PATH, ...expectedPaths].some((path) => !actualPaths.has(path))) {
-    throw new InvalidBackupError("missingFile");
+/** Entries that the manifest does not list, such as ".DS_Store" and "__MACOSX/", are ignored. */
+export function assertManifestFilesExist(
+  manifest: Manifest,
+  entries: ZipEntry[],
+  entryPrefix: string,
+): void {
+  const paths = manifest.files.map(({ path }) => path);
+  const hasOnlyKnownPaths = paths.every((path) => path === DATABASE_PATH || isPhotoPath(path));
+  if (!hasOnlyKnownPaths || !paths.includes(DATABASE_PATH)) {
+    throw new InvalidBackupError("alteredFile");
   }
-  for (const path of actualPaths) {
-    const isAllowed = path === DATABASE_PATH || isPhotoPath(path);
-    if (!isAllowed || !expectedPaths.has(path)) throw new InvalidBackupError("alteredFile");
+  const entryPaths = new Set(entries.map(({ path }) => path));
+  if (!paths.every((path) => entryPaths.has(`${entryPrefix}${path}`))) {
+    throw new InvalidBackupError("missingFile");
   }
 }

@@ -9,7 +9,11 @@ const RESTORE_MESSAGES = {
   truncated:
     "This file is incomplete. It may not have finished downloading. Download it again, or choose another backup.",
   notBackup:
-    "This file isn’t a Wardbook backup. Look for one whose name starts with “Wardbook-backup”.",
+    "This file isn’t a Wardbook backup. Look for a zip file whose name starts with “Wardbook-backup”.",
+  unzippedBackup:
+    "This is one piece of a backup that was unzipped. Choose the zip file itself. If that’s gone, zip the whole folder again and choose the new zip file.",
+  nestedBackup:
+    "This zip file has one or more backups inside it. Unzip it, then choose the backup you want.",
   missingFile: "Part of this backup is missing. Choose another copy, or an earlier backup.",
   alteredFile:
     "This backup was changed or damaged after it was created. Choose another copy, or an earlier backup.",

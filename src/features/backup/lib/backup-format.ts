@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 export const FORMAT_VERSION = 1;
+export const ARCHIVE_NAME_PREFIX = "Wardbook-backup";
 export const MANIFEST_PATH = "wardbook-manifest.json";
 export const DATABASE_PATH = "wardbook.db";
 

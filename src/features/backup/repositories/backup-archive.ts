@@ -3,8 +3,9 @@ import type { FileStore } from "@/services/file-store";
 import type { Services } from "@/services/services";
 
 import {
-  assertEntriesMatchManifest,
   assertExtractable,
+  assertManifestFilesExist,
+  findEntryPrefix,
   parseManifest,
 } from "../lib/archive-checks";
 import {
@@ -39,29 +40,34 @@ export function rejectBackup(reason: InvalidBackupReason, cause: unknown): never
   throw new InvalidBackupError(reason, { cause });
 }
 
-/** Extracts an archive into `targetDirectory` and checks every file against the manifest. */
+/**
+ * Extracts an archive into `targetDirectory` and checks every file that the manifest lists.
+ * The manifest's paths are relative to the returned `contentDirectory`.
+ */
 export async function extractVerifiedArchive(
   { files, zipArchiver }: Services,
   { archivePath, targetDirectory }: { archivePath: string; targetDirectory: string },
   onProgress: ProgressListener,
-): Promise<Manifest> {
+): Promise<{ manifest: Manifest; contentDirectory: string }> {
   const entries = await zipArchiver
     .listEntries(archivePath)
     .catch((error) => rejectBackup("truncated", error));
   assertExtractable(entries);
+  const entryPrefix = findEntryPrefix(entries);
   await assertFreeSpace(files, sumByteCounts(entries));
 
   await zipArchiver
     .extract(archivePath, targetDirectory)
     .catch((error) => rejectBackup("alteredFile", error));
-  const manifest = parseManifest(await files.readBytes(`${targetDirectory}/${MANIFEST_PATH}`));
-  assertEntriesMatchManifest(entries, manifest);
+  const contentDirectory = `${targetDirectory}/${entryPrefix}`.replace(/\/$/, "");
+  const manifest = parseManifest(await files.readBytes(`${contentDirectory}/${MANIFEST_PATH}`));
+  assertManifestFilesExist(manifest, entries, entryPrefix);
 
   for (const [index, { path, sha256 }] of manifest.files.entries()) {
-    if ((await files.computeSha256(`${targetDirectory}/${path}`)) !== sha256) {
+    if ((await files.computeSha256(`${contentDirectory}/${path}`)) !== sha256) {
       throw new InvalidBackupError("alteredFile");
     }
     onProgress((index + 1) / manifest.files.length);
   }
-  return manifest;
+  return { manifest, contentDirectory };
 }

@@ -6,6 +6,7 @@ import { type Store, getTimestamp } from "@/services/store";
 
 import { assertWithinLimits } from "../lib/archive-checks";
 import {
+  ARCHIVE_NAME_PREFIX,
   DATABASE_PATH,
   FORMAT_VERSION,
   MANIFEST_PATH,
@@ -95,7 +96,7 @@ export async function createBackup(
   const { files } = store;
   const outputDirectory = `${CACHE_DIRECTORY}/backups/${store.createId()}`;
   const contentDirectory = `${outputDirectory}/content`;
-  const path = `${outputDirectory}/Wardbook-backup-${toCalendarDate(store.clock.now())}.zip`;
+  const path = `${outputDirectory}/${ARCHIVE_NAME_PREFIX}-${toCalendarDate(store.clock.now())}.zip`;
 
   try {
     const details = await writeContents(store, contentDirectory, (fraction) =>

@@ -7,13 +7,19 @@ import { type Settings, settings } from "@/lib/db/schema";
 import { DatabaseVersionError } from "@/lib/errors";
 import { hasChangedFields } from "@/lib/objects";
 import type { PickedDocument } from "@/services/document-picker";
-import { STAGING_DIRECTORY, commitRecordSet } from "@/services/record-set";
+import type { FileStore } from "@/services/file-store";
+import {
+  STAGING_DIRECTORY,
+  commitRecordSet,
+  getDatabasePath,
+  getPhotosDirectory,
+} from "@/services/record-set";
 import type { Services } from "@/services/services";
 import type { Store } from "@/services/store";
 
-import { assertWithinLimits } from "../lib/archive-checks";
+import { assertWithinLimits, classifyUnlistableFile } from "../lib/archive-checks";
 import { InvalidBackupError } from "../lib/backup-errors";
-import { MANIFEST_PATH, type Manifest, getPhotoEntryPath } from "../lib/backup-format";
+import { type Manifest, getPhotoEntryPath } from "../lib/backup-format";
 import {
   type ProgressListener,
   extractVerifiedArchive,
@@ -49,12 +55,19 @@ async function prepareDatabase(session: Session, manifest: Manifest): Promise<Da
   return contents;
 }
 
-/** The archiver fails alike for a truncated zip and for a file of another type. */
 function refineError(error: unknown, document: PickedDocument): unknown {
-  const isUnlistable = error instanceof InvalidBackupError && error.reason === "truncated";
-  return isUnlistable && !/\.zip$|^Wardbook-backup/i.test(document.name)
-    ? new InvalidBackupError("notBackup", { cause: error })
+  return error instanceof InvalidBackupError && error.reason === "truncated"
+    ? new InvalidBackupError(classifyUnlistableFile(document.name), { cause: error })
     : error;
+}
+
+/** Takes only the database and the photos: SQLite would apply an extra "wardbook.db-journal". */
+async function moveRecords(files: FileStore, sourceDirectory: string, targetDirectory: string) {
+  await files.move(getDatabasePath(sourceDirectory), getDatabasePath(targetDirectory));
+  // A backup without photos has no such directory.
+  if (await files.exists(getPhotosDirectory(sourceDirectory))) {
+    await files.move(getPhotosDirectory(sourceDirectory), getPhotosDirectory(targetDirectory));
+  }
 }
 
 /** Extracts and validates `document`, then deletes it. The active record set is not touched. */
@@ -64,11 +77,16 @@ export async function stageRestore(
   onProgress: ProgressListener = () => undefined,
 ): Promise<StagedRestore> {
   const directory = `${STAGING_DIRECTORY}/${services.createId()}`;
+  const extractionDirectory = `${directory}-extracted`;
   try {
     assertWithinLimits([document]);
-    const paths = { archivePath: document.path, targetDirectory: directory };
-    const manifest = await extractVerifiedArchive(services, paths, onProgress);
-    await services.files.remove(`${directory}/${MANIFEST_PATH}`);
+    const paths = { archivePath: document.path, targetDirectory: extractionDirectory };
+    const { manifest, contentDirectory } = await extractVerifiedArchive(
+      services,
+      paths,
+      onProgress,
+    );
+    await moveRecords(services.files, contentDirectory, directory);
 
     const { wardName, periodRanges, counts, photoFileNames } = await writeDatabaseCopy(
       services,
@@ -90,6 +108,7 @@ export async function stageRestore(
     await removeTemporaryPath(services.files, directory);
     throw refineError(error, document);
   } finally {
+    await removeTemporaryPath(services.files, extractionDirectory);
     await removeTemporaryPath(services.files, document.path);
   }
 }

@@ -57,7 +57,7 @@ export function EraseScreen() {
       />
       <Notice
         tone="warning"
-        message="This can’t be undone. A court can ask about these records years later, so make a backup first."
+        message="This can’t be undone. A court can ask about these records years later, so make a backup first, and check that it arrived somewhere off this phone."
         actions={[{ label: "Back up now", onPress: () => router.navigate("/settings/backup") }]}
       />
       <Card>
