@@ -22,6 +22,10 @@ test("ledgers", async ({ page }) => {
 
   await chooseOption(page, /^Receipts/);
   await captureState(page, "money-receipts");
+
+  await pressButton(page, /^Social Security.*Dec/);
+  await pressButton(page, "Repeat");
+  await captureState(page, "transaction-repeat-after-period");
 });
 
 test("longest values", async ({ page }) => {

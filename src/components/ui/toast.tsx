@@ -36,6 +36,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create((theme) => ({
   toast: {
+    // The toast covers the header's buttons, which must still receive taps.
+    pointerEvents: "none",
     maxWidth: "90%",
     flexDirection: "row",
     alignItems: "center",

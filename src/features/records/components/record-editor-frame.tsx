@@ -7,7 +7,10 @@ import { FormScreen } from "@/components/form/form-screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ClosedPeriodNotice } from "@/features/periods/components/closed-period-notice";
+import { hasPeriodEnded } from "@/features/periods/lib/period-status";
+import { formatDate } from "@/lib/dates";
 import { capitalize } from "@/lib/text";
+import { useToday } from "@/services/use-today";
 
 import type { RecordEditor } from "../hooks/use-record-editor";
 
@@ -21,6 +24,7 @@ export function RecordEditorFrame<Values extends FieldValues>({
   children,
 }: RecordEditorFrameProps<Values>) {
   const { session, noun, isReadOnly, isBusy } = editor;
+  const hasEnded = hasPeriodEnded(session.period, useToday());
 
   return (
     <FormScreen
@@ -39,6 +43,12 @@ export function RecordEditorFrame<Values extends FieldValues>({
         />
       )}
       {!isReadOnly && session.notice !== undefined && <Notice isAnnounced {...session.notice} />}
+      {hasEnded && session.isNew && !isReadOnly && !session.notice && (
+        <Notice
+          icon="calendar"
+          message={`This period ended on ${formatDate(session.period.endDate)}. For a later date, go back and use the next period.`}
+        />
+      )}
       {children}
       {!session.isNew && !isReadOnly && (
         <Button

@@ -1,7 +1,7 @@
 import { type ComponentType, useState } from "react";
 
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
+import { Stack, useLocalSearchParams } from "expo-router";
 
 import { Screen } from "@/components/navigation/screen";
 import { QueryState } from "@/components/ui/query-state";
@@ -63,9 +63,11 @@ export function RecordLoader<Values>({
   const period = isInOtherPeriod ? periodQuery.data?.period : selectedPeriod;
 
   if (!state || !period) {
+    const query = state ? periodQuery : stateQuery;
     return (
       <Screen>
-        <QueryState query={state ? periodQuery : stateQuery} />
+        {query.error && <Stack.Screen options={{ title: "Record" }} />}
+        <QueryState query={query} />
       </Screen>
     );
   }

@@ -52,6 +52,14 @@ describe("a new transaction", () => {
     expect(screen.getByRole("button", { name: "Date: Choose" })).toBeOnTheScreen();
   });
 
+  test("says before any typing that the period has ended", async () => {
+    context.services.clock.setNow(toLocalDate("2027-01-10"));
+
+    await openEditor("type=receipt");
+
+    expect(screen.getByText(/ended on Dec 31, 2026\. For a later date/)).toBeOnTheScreen();
+  });
+
   test("is stored once after a double tap on Save", async () => {
     await fillReceipt();
     const button = screen.getByRole("button", { name: "Save receipt" });
