@@ -7,6 +7,7 @@ import { addNextPeriod, getPeriod } from "@test/periods";
 import { addReceipt, createTestContext } from "@test/records";
 import { press, renderApp } from "@test/render-app";
 
+import { saveReminder } from "../repositories/period-reminder-repository";
 import { setSelectedPeriod } from "../repositories/period-repository";
 import { closePeriod } from "../repositories/period-status-repository";
 
@@ -87,4 +88,85 @@ test("a closed period's notice does not hide the backup suggestion", async () =>
   await renderApp(context.services, "/money");
 
   expect(screen.getByRole("button", { name: "Back up now" })).toBeOnTheScreen();
+});
+
+describe("the reminder offer", () => {
+  const queryOffer = () => screen.queryByRole("button", { name: "Set a reminder" });
+
+  test("sets a reminder for a period without records, then disappears", async () => {
+    context.services.clock.setNow(toLocalDate("2026-01-02"));
+    await renderApp(context.services, "/care");
+
+    await press("Set a reminder");
+    await press("Save reminder");
+
+    expect(context.services.reminders.listScheduled()).toHaveLength(1);
+    expect(queryOffer()).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ["2026-12-31", false],
+    ["2027-01-01", true],
+    ["2027-02-27", true],
+    ["2027-02-28", false],
+  ])("for a period with records on %s is shown: %s", async (today, isExpected) => {
+    await addReceipt(context);
+    context.services.clock.setNow(toLocalDate(today));
+
+    await renderApp(context.services, "/care");
+
+    expect(queryOffer() !== null).toBe(isExpected);
+  });
+
+  test("is absent when the previous period's reminder was carried over", async () => {
+    await saveReminder(context.store, context.periodId, { daysBefore: "7", time: "09:00" });
+    await addNextPeriod(context);
+
+    await renderApp(context.services, "/care");
+
+    expect(queryOffer()).not.toBeOnTheScreen();
+  });
+});
+
+describe("the previous period's report", () => {
+  async function renderNextPeriod(today) {
+    await addNextPeriod(context);
+    context.services.clock.setNow(toLocalDate(today));
+    await renderApp(context.services, "/care");
+  }
+
+  test.each([
+    ["2027-01-30", "due in 30 days"],
+    ["2027-03-01", "due today"],
+    ["2027-03-02", "1 day overdue"],
+  ])("on %s is %s", async (today, expectedStatus) => {
+    await renderNextPeriod(today);
+
+    expect(screen.getByText(new RegExp(`report is ${expectedStatus}\\.`))).toBeOnTheScreen();
+  });
+
+  test("is not mentioned 31 days before it is due", async () => {
+    await renderNextPeriod("2027-01-29");
+
+    expect(screen.queryByText(/^The previous period’s report/)).not.toBeOnTheScreen();
+  });
+
+  test("is not mentioned once that period is closed", async () => {
+    await closePeriod(context.store, context.periodId);
+
+    await renderNextPeriod("2027-03-02");
+
+    expect(screen.queryByText(/^The previous period’s report/)).not.toBeOnTheScreen();
+  });
+
+  test("opens in that period's Report tab", async () => {
+    await renderNextPeriod("2027-03-01");
+
+    await press("Open that report");
+
+    expect(screen.getByRole("heading", { name: "Report" })).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: /^Periods: Jan 1 – Dec 31, 2026/ }),
+    ).toBeOnTheScreen();
+  });
 });

@@ -11,35 +11,41 @@ import { useToday } from "@/services/use-today";
 
 import { useSelectedPeriod } from "../hooks/use-selected-period";
 import { useSwitchPeriod } from "../hooks/use-switch-period";
-import { hasBalanceMismatch, hasPeriodEnded } from "../lib/period-status";
 import {
-  getNextPeriod,
-  getPreviousEndingBalanceCents,
-} from "../repositories/period-summary-repository";
+  canOfferReminder,
+  hasBalanceMismatch,
+  hasPeriodEnded,
+  isReportDueSoon,
+} from "../lib/period-status";
+import { getHomeNoticeState } from "../repositories/home-notice-repository";
 import { BalanceMismatchNotice } from "./balance-mismatch-notice";
 import { ClosedPeriodNotice } from "./closed-period-notice";
+import { PreviousReportNotice } from "./previous-report-notice";
 
 /** Shows one notice at most: the most urgent. */
 export function HomeNotice() {
   const { period } = useSelectedPeriod();
-  const hasEnded = hasPeriodEnded(period, useToday());
+  const today = useToday();
   const { switchPeriod, error } = useSwitchPeriod();
   const { data: draft } = useStoreQuery(LATEST_DRAFT_QUERY_KEY, getLatestDraft);
-  const { data: neighbors } = useStoreQuery(
-    ["adjacent-periods", period.startDate],
-    async (store) => ({
-      nextPeriod: await getNextPeriod(store, period),
-      previousEndingBalanceCents: await getPreviousEndingBalanceCents(store, period),
-    }),
+  const { data: state } = useStoreQuery(["home-notice", period.id, period.startDate], (store) =>
+    getHomeNoticeState(store, period),
   );
 
   if (draft) return <DraftNotice />;
-  if (!neighbors) return null;
+  if (!state) return null;
 
-  const { nextPeriod, previousEndingBalanceCents } = neighbors;
+  const { previousSummary, nextPeriod, isEmpty } = state;
+  const previousEndingBalanceCents = previousSummary?.endingBalanceCents ?? null;
+  const hasEnded = hasPeriodEnded(period, today);
+  const shouldOfferReminder = canOfferReminder(period, today);
   const nextAction = nextPeriod
     ? { label: "Switch to next period", onPress: () => void switchPeriod(nextPeriod) }
     : { label: "Start next period", onPress: () => router.navigate("/edit/period") };
+  const reminderAction = {
+    label: "Set a reminder",
+    onPress: () => router.navigate({ pathname: "/edit/reminder", params: { periodId: period.id } }),
+  };
 
   if (error) return <Notice tone="error" message={getErrorMessage(error)} actions={[nextAction]} />;
   if (period.status === "closed") {
@@ -59,7 +65,20 @@ export function HomeNotice() {
       <Notice
         icon="calendar"
         message={`This period ended on ${formatDate(period.endDate)}.`}
-        actions={[nextAction]}
+        actions={shouldOfferReminder ? [nextAction, reminderAction] : [nextAction]}
+      />
+    );
+  }
+  if (previousSummary && isReportDueSoon(previousSummary.period, today)) {
+    return <PreviousReportNotice period={previousSummary.period} />;
+  }
+  // The first record removes the offer, so it needs no stored dismissal.
+  if (isEmpty && shouldOfferReminder) {
+    return (
+      <Notice
+        icon="notifications"
+        message={`Your report is due on ${formatDate(period.dueDate)}.`}
+        actions={[reminderAction]}
       />
     );
   }

@@ -12,6 +12,7 @@ import { useToday } from "@/services/use-today";
 
 import { useSelectedPeriod } from "../hooks/use-selected-period";
 import { formatDueStatus, getBalanceStatus, getElapsedFraction } from "../lib/period-status";
+import { DateRangeText } from "./date-range-text";
 
 const BALANCE_BADGES = {
   notStarted: { label: "Not started", icon: "ellipse-outline", color: "onSummaryCardMuted" },
@@ -34,12 +35,12 @@ export function PeriodCard() {
           onPress={() => router.navigate("/periods")}
           style={styles.period}
         >
-          <View style={styles.dates}>
-            <AppText variant="secondary" color="onSummaryCardMuted">
-              {dateRange}
-            </AppText>
-            <Icon name="chevron-down" color="onSummaryCardMuted" size={16} />
-          </View>
+          <DateRangeText
+            range={period}
+            variant="secondary"
+            color="onSummaryCardMuted"
+            trailing={<Icon name="chevron-down" color="onSummaryCardMuted" size={16} />}
+          />
           <AppText variant="headline" color="onSummaryCard">
             {dueStatus}
           </AppText>
@@ -82,7 +83,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     columnGap: theme.spacing.sm,
   },
   period: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * runtime.fontScale },
-  dates: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
   badgeTarget: { justifyContent: "center" },
   badge: {
     flexDirection: "row",

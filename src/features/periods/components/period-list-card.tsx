@@ -16,6 +16,7 @@ import { useToday } from "@/services/use-today";
 import { formatDueStatus, hasBalanceMismatch } from "../lib/period-status";
 import type { PeriodListEntry } from "../repositories/period-list-repository";
 import { BalanceMismatchNotice } from "./balance-mismatch-notice";
+import { DateRangeText } from "./date-range-text";
 import { PeriodActions } from "./period-actions";
 import { ReminderRow } from "./reminder-row";
 
@@ -53,7 +54,7 @@ export function PeriodListCard({ entry, isSelected, onSelect }: PeriodListCardPr
             color={isSelected ? "primary" : "textMuted"}
           />
           <View style={styles.titles}>
-            <AppText variant="headline">{dateRange}</AppText>
+            <DateRangeText range={period} variant="headline" />
             <AppText variant="secondary" color="textMuted">
               {statusText}
             </AppText>

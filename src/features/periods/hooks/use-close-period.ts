@@ -22,7 +22,11 @@ export function useClosePeriod() {
       const summary = await getPeriodSummary(store, periodId);
       const nextPeriod = await getNextPeriod(store, summary.period);
 
-      const confirmation = createCloseConfirmation(summary.differenceCents, currency);
+      const confirmation = createCloseConfirmation(
+        summary.period,
+        summary.differenceCents,
+        currency,
+      );
       if (!(await store.dialogs.confirm(confirmation))) return;
       if (!(await closing.run(periodId)).isSuccess) return;
 

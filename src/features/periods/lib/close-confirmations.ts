@@ -3,14 +3,14 @@ import type { Period } from "@/lib/db/schema";
 import { type Currency, formatAmount } from "@/lib/money";
 import type { Confirmation } from "@/services/dialogs";
 
-const LOCK_MESSAGE = "Closing locks the period’s records. You can reopen it later.";
-
 export function createCloseConfirmation(
+  period: Period,
   differenceCents: number | null,
   currency: Currency,
 ): Confirmation {
+  const lockMessage = `Closing locks the records for ${formatDateRange(period)}. You can reopen the period later.`;
   if (differenceCents === 0) {
-    return { title: "Close this period?", message: LOCK_MESSAGE, confirmLabel: "Close period" };
+    return { title: "Close this period?", message: lockMessage, confirmLabel: "Close period" };
   }
   const reason =
     differenceCents === null
@@ -18,7 +18,7 @@ export function createCloseConfirmation(
       : `The difference is ${formatAmount(differenceCents, currency)}`;
   return {
     title: "Close without reconciling?",
-    message: `${reason}, so the worksheet will be marked unreconciled. ${LOCK_MESSAGE}`,
+    message: `${reason}, so the worksheet will be marked unreconciled. ${lockMessage}`,
     confirmLabel: "Close anyway",
   };
 }

@@ -2,6 +2,8 @@ import { type CalendarDate, countDaysBetween } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
 import { formatCount } from "@/lib/text";
 
+const DUE_SOON_DAY_COUNT = 30;
+
 export type BalanceStatus = "notStarted" | "balanced" | "difference";
 
 export function getBalanceStatus(differenceCents: number | null): BalanceStatus {
@@ -27,6 +29,18 @@ export function getElapsedFraction(period: Period, today: CalendarDate): number 
 
 export function hasPeriodEnded(period: Period, today: CalendarDate): boolean {
   return today > period.endDate;
+}
+
+/** True from DUE_SOON_DAY_COUNT days before the due date until the period is closed. */
+export function isReportDueSoon(period: Period, today: CalendarDate): boolean {
+  return (
+    period.status !== "closed" && countDaysBetween(today, period.dueDate) <= DUE_SOON_DAY_COUNT
+  );
+}
+
+/** True while the period has no reminder and the day before its due date is still ahead. */
+export function canOfferReminder(period: Period, today: CalendarDate): boolean {
+  return period.reminderDaysBefore === null && countDaysBetween(today, period.dueDate) > 1;
 }
 
 /** `previousEndingBalanceCents` is null for the first period. */

@@ -104,3 +104,15 @@ describe("with a saved reminder", () => {
     expect(reminders.listScheduled()).toMatchObject([{ id: "reminder-1" }]);
   });
 });
+
+test("the next period inherits a closed period's reminder, counted from its own due date", async () => {
+  await saveReminder(store, periodId, VALUES);
+  await closePeriod(store, periodId);
+
+  const nextPeriodId = await addNextPeriod(context);
+  await syncReminders(store);
+
+  expect(reminders.listScheduled()).toMatchObject([
+    { periodId: nextPeriodId, fireAt: toLocalDate("2028-02-23", "09:00") },
+  ]);
+});

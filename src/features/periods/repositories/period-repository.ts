@@ -41,7 +41,8 @@ export class PeriodNotEmptyError extends Error {
   }
 }
 
-type RecordTable = typeof visits | typeof decisions | typeof conditionEntries | typeof transactions;
+export type RecordTable =
+  typeof visits | typeof decisions | typeof conditionEntries | typeof transactions;
 
 function buildRecordDatesQuery(session: Session, periodId: string) {
   const selectDates = (table: RecordTable) =>
@@ -72,16 +73,22 @@ export function selectOtherPeriods(session: Session, periodId: string): Promise<
   return session.select().from(periods).where(ne(periods.id, periodId));
 }
 
-/** Creates a period, selects it and returns its id. */
+/** Creates a period with the latest period's reminder setting, selects it and returns its id. */
 export function createPeriod(store: Store, values: PeriodFormValues): Promise<string> {
   return store.database.write(async (session) => {
-    const otherPeriods = await session.select().from(periods);
+    const otherPeriods = await session.select().from(periods).orderBy(periods.startDate);
+    const latestPeriod = otherPeriods.at(-1);
     const { beginningBalance, ...dates } = createPeriodSchema(otherPeriods).parse(values);
     const id = store.createId();
 
-    await session
-      .insert(periods)
-      .values({ id, ...dates, beginningBalanceCents: beginningBalance, status: "open" });
+    await session.insert(periods).values({
+      id,
+      ...dates,
+      beginningBalanceCents: beginningBalance,
+      status: "open",
+      reminderDaysBefore: latestPeriod?.reminderDaysBefore,
+      reminderTime: latestPeriod?.reminderTime,
+    });
     await session.update(settings).set({ selectedPeriodId: id });
     await markPeriodChanged(session, id);
     return id;

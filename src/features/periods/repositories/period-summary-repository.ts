@@ -100,27 +100,19 @@ export function getPeriodSummary(store: Store, periodId: string): Promise<Period
   );
 }
 
-export async function getPreviousEndingBalanceCents(
-  store: Store,
-  period: Period,
-): Promise<number | null> {
-  const summary = await store.database.read((session) =>
-    selectPreviousPeriodSummary(session, period),
-  );
-  return summary?.endingBalanceCents ?? null;
+/** The earliest period that starts after `period`, or null for the latest period. */
+export async function selectNextPeriod(session: Session, period: Period): Promise<Period | null> {
+  const nextPeriod = await session
+    .select()
+    .from(periods)
+    .where(gt(periods.startDate, period.startDate))
+    .orderBy(periods.startDate)
+    .get();
+  return nextPeriod ?? null;
 }
 
-/** The earliest period that starts after `period`, or null for the latest period. */
-export async function getNextPeriod(store: Store, period: Period): Promise<Period | null> {
-  const nextPeriod = await store.database.read((session) =>
-    session
-      .select()
-      .from(periods)
-      .where(gt(periods.startDate, period.startDate))
-      .orderBy(periods.startDate)
-      .get(),
-  );
-  return nextPeriod ?? null;
+export function getNextPeriod(store: Store, period: Period): Promise<Period | null> {
+  return store.database.read((session) => selectNextPeriod(session, period));
 }
 
 /** Falls back to the latest period when none is selected. Null when no period exists. */

@@ -59,12 +59,11 @@ function PeriodForm({ state }: { state: PeriodEditorState }) {
         )
       }
     >
-      <Stack.Screen options={{ title: period ? "Period" : "Next period" }} />
       {isReadOnly && <ClosedPeriodNotice periodId={period.id} />}
       {!period && (
         <AppText variant="secondary" color="textMuted">
           It starts the day after your latest period, with that period’s ending balance carried
-          over.
+          over. If that period has a reminder, this one gets it too.
         </AppText>
       )}
       <PeriodFields form={form} shouldSuggestEndDate={!period} />
@@ -88,10 +87,16 @@ export function PeriodEditScreen() {
     gcTime: 0,
   });
 
-  if (query.data) return <PeriodForm key={id} state={query.data} />;
   return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
+    <>
+      <Stack.Screen options={{ title: id ? "Period" : "Next period" }} />
+      {query.data ? (
+        <PeriodForm key={id} state={query.data} />
+      ) : (
+        <Screen>
+          <QueryState query={query} />
+        </Screen>
+      )}
+    </>
   );
 }

@@ -40,6 +40,15 @@ describe("the period list", () => {
     expect((await getPeriod(context)).status).toBe("open");
   });
 
+  test("names the period before closing it", async () => {
+    await addNextPeriod(context);
+    await renderApp(context.services, "/periods");
+
+    await press("Close period");
+
+    expect(screen.getByText(/locks the records for Jan 1 – Dec 31, 2026\./)).toBeOnTheScreen();
+  });
+
   test("starts the next period with the closed one's ending balance", async () => {
     await addReceipt(context);
     await renderApp(context.services, "/periods");

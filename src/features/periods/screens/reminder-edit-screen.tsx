@@ -70,7 +70,6 @@ function ReminderForm({ period }: { period: Period }) {
       error={deletion.error ?? saveError}
       footer={!isReadOnly && <Button label="Save reminder" isBusy={isSaving} onPress={save} />}
     >
-      <Stack.Screen options={{ title: "Reminder" }} />
       {isReadOnly && <ClosedPeriodNotice periodId={period.id} />}
       <Card>
         <ListRow
@@ -127,10 +126,16 @@ export function ReminderEditScreen() {
     gcTime: 0,
   });
 
-  if (query.data) return <ReminderForm key={periodId} period={query.data.period} />;
   return (
-    <Screen>
-      <QueryState query={query} />
-    </Screen>
+    <>
+      <Stack.Screen options={{ title: "Reminder" }} />
+      {query.data ? (
+        <ReminderForm key={periodId} period={query.data.period} />
+      ) : (
+        <Screen>
+          <QueryState query={query} />
+        </Screen>
+      )}
+    </>
   );
 }
