@@ -1,7 +1,8 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 
-import { selectPeriodTransactions } from "@/features/transactions/repositories/ledger-repository";
-import { conditionEntries, decisions, visits } from "@/lib/db/schema";
+import type { RecordTable } from "@/features/periods/repositories/period-repository";
+import type { Session } from "@/lib/db/database";
+import { conditionEntries, decisions, transactions, visits } from "@/lib/db/schema";
 import type { Store } from "@/services/store";
 
 import {
@@ -11,6 +12,24 @@ import {
   toTransactionDocument,
   toVisitDocument,
 } from "../lib/search-documents";
+
+/**
+ * Reads raw values, because Drizzle's row mapping takes several times as long as the query. The
+ * record tables have only text and integer columns, which need no decoding.
+ */
+async function selectRecords<Table extends RecordTable>(
+  session: Session,
+  table: Table,
+  periodId: string,
+): Promise<Table["$inferSelect"][]> {
+  const fieldNames = Object.keys(getTableColumns(table));
+  const rows = await session.select().from(table).where(eq(table.periodId, periodId)).values();
+  return rows.map((values) => {
+    const record: Record<string, unknown> = {};
+    fieldNames.forEach((name, index) => (record[name] = values[index]));
+    return record as Table["$inferSelect"];
+  });
+}
 
 function compareNewestFirst(first: SearchDocument, second: SearchDocument): number {
   if (first.date === second.date) return 0;
@@ -22,23 +41,12 @@ function compareNewestFirst(first: SearchDocument, second: SearchDocument): numb
  * lower() fold only ASCII letters.
  */
 export function listSearchDocuments(store: Store, periodId: string): Promise<SearchDocument[]> {
-  return store.database.read(async (session) => {
-    const visitRows = await session.select().from(visits).where(eq(visits.periodId, periodId));
-    const decisionRows = await session
-      .select()
-      .from(decisions)
-      .where(eq(decisions.periodId, periodId));
-    const conditionRows = await session
-      .select()
-      .from(conditionEntries)
-      .where(eq(conditionEntries.periodId, periodId));
-    const transactionRows = await selectPeriodTransactions(session, periodId);
-
-    return [
-      ...visitRows.map(toVisitDocument),
-      ...decisionRows.map(toDecisionDocument),
-      ...conditionRows.map(toConditionDocument),
-      ...transactionRows.map(toTransactionDocument),
-    ].sort(compareNewestFirst);
-  });
+  return store.database.read(async (session) =>
+    [
+      ...(await selectRecords(session, visits, periodId)).map(toVisitDocument),
+      ...(await selectRecords(session, decisions, periodId)).map(toDecisionDocument),
+      ...(await selectRecords(session, conditionEntries, periodId)).map(toConditionDocument),
+      ...(await selectRecords(session, transactions, periodId)).map(toTransactionDocument),
+    ].sort(compareNewestFirst),
+  );
 }
