@@ -1,4 +1,5 @@
 import { captureScreen, captureState } from "../capture";
+import { captureQueryStates } from "../capture-query-states";
 import {
   changePreviewState,
   chooseOption,
@@ -81,4 +82,29 @@ test("reminder", async ({ page }) => {
   await page.goto("/edit/reminder");
   await page.getByText("Report due").waitFor();
   await captureState(page, "reminder-closed");
+});
+
+test("editors while loading and after a failed read", async ({ page }) => {
+  await openPreview(page, "empty", "/periods");
+  await page.getByRole("button", { name: "Reminder: Not set" }).waitFor();
+
+  await captureQueryStates(page, "period-edit", () => pressButton(page, /^Dates and balance/));
+  await page.getByRole("button", { name: "Save period" }).waitFor();
+  await captureQueryStates(page, "reminder", () => pressButton(page, "Reminder: Not set"));
+});
+
+test("Home's reminder offer and previous report notice", async ({ page }) => {
+  await openPreview(page, "empty", "/care");
+  await page.getByRole("button", { name: "Set a reminder" }).waitFor();
+  await captureScreen(page, "home-reminder-offer");
+
+  await changePreviewState(page, { date: "2027-02-25" });
+  await pressButton(page, "Start next period");
+  await pickValue(page, "End date", "2028-06-30");
+  await pickValue(page, "Report due date", "2028-09-01");
+  await pressButton(page, "Start period");
+  await page.getByRole("button", { name: "Open that report" }).waitFor();
+  await captureScreen(page, "home-previous-report-due");
+  await pressButton(page, "See periods");
+  await captureScreen(page, "periods-across-years");
 });

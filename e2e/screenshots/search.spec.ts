@@ -1,4 +1,5 @@
 import { captureScreen, captureState } from "../capture";
+import { captureQueryStates } from "../capture-query-states";
 import { fillField, openPreview, pressButton, test } from "../preview";
 
 test("search", async ({ page }) => {
@@ -19,4 +20,14 @@ test("longest values", async ({ page }) => {
   await pressButton(page, "Search");
   await fillField(page, "Search records", "nguyen образец");
   await captureScreen(page, "search-longest");
+});
+
+test("while loading and after a failed read", async ({ page }) => {
+  await openPreview(page, "empty", "/care");
+  await page.getByText("No visits yet").waitFor();
+
+  await captureQueryStates(page, "search", async () => {
+    await pressButton(page, "Search");
+    await fillField(page, "Search records", "walk");
+  });
 });
