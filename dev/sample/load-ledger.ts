@@ -5,6 +5,8 @@ import {
   closePeriod,
   markPeriodReconciled,
 } from "@/features/periods/repositories/period-status-repository";
+import type { PhotoValue } from "@/features/photos/lib/photo-schema";
+import { getPhotoPath } from "@/features/photos/repositories/photo-files";
 import { acceptDisclaimer } from "@/features/preferences/repositories/settings-repository";
 import { saveStatement } from "@/features/reconciliation/repositories/statement-repository";
 import { saveTransaction } from "@/features/transactions/repositories/transaction-repository";
@@ -66,6 +68,14 @@ async function runStep<Result>(location: string, task: () => Result): Promise<Aw
   }
 }
 
+/** Encoding a JPEG for each voucher would take minutes in a ledger with thousands of rows. */
+async function copyPhoto(store: Store, source: PhotoValue): Promise<PhotoValue> {
+  const id = store.createId();
+  const fileName = `${id}.jpg`;
+  await store.files.copy(getPhotoPath(store, source.fileName), getPhotoPath(store, fileName));
+  return { ...source, id, fileName };
+}
+
 /** Saves a ledger in an empty store and returns the period's id. Vouchers are generated images. */
 export async function loadLedger(store: Store, json: string): Promise<string> {
   const { ward, period, transactions } = await runStep("ledger", () =>
@@ -78,8 +88,9 @@ export async function loadLedger(store: Store, json: string): Promise<string> {
     createPeriod(store, { ...period, beginningBalance }),
   );
 
+  const voucher = await createPhoto(store);
   for (const [index, { amountCents, ...fields }] of transactions.entries()) {
-    const photos = fields.type === "disbursement" ? [await createPhoto(store)] : [];
+    const photos = fields.type === "disbursement" ? [await copyPhoto(store, voucher)] : [];
     const values = { ...fields, amount: formatAmountInput(amountCents), photos };
     await runStep(`transactions[${index}]`, () =>
       saveTransaction(store, { id: store.createId(), periodId, values }),

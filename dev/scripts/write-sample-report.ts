@@ -1,6 +1,6 @@
 /** Saves a ledger through the real repositories and writes its worksheet. */
-import { readFileSync, writeFileSync } from "node:fs";
-import { resolve } from "node:path";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { dirname, resolve } from "node:path";
 
 import { generateReport } from "@/features/report/lib/generate-report";
 import { DEFAULT_SECTIONS } from "@/features/report/lib/worksheet";
@@ -20,9 +20,12 @@ async function writeSampleReport(): Promise<void> {
     throw new Error("Usage: npm run report:sample -- LEDGER.json OUTPUT.pdf");
   }
 
+  // TextDecoder drops a byte-order mark, which JSON.parse rejects.
+  const json = new TextDecoder().decode(readFileSync(ledgerPath));
   const store = await openStore(createNodeServices());
-  const periodId = await loadLedger(store, readFileSync(ledgerPath, "utf8"));
+  const periodId = await loadLedger(store, json);
   const { paths } = await generateReport(store, { periodId, sections: DEFAULT_SECTIONS });
+  mkdirSync(dirname(outputPath), { recursive: true });
   // A worksheet without photos has one volume.
   for (const path of paths) writeFileSync(outputPath, await store.files.readBytes(path));
   console.log(`Wrote ${outputPath}`);
