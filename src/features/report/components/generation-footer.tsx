@@ -40,9 +40,9 @@ function describeResult({ paths, missingPhotoCount }: GeneratedReport): string {
   const sentences = [
     paths.length > 1 && `This PDF has ${paths.length} volumes. Share each one under Latest PDF.`,
     missingPhotoCount > 0 &&
-      `${formatCount(missingPhotoCount, "photo")} couldn’t be found. The PDF says where.`,
+      `${formatCount(missingPhotoCount, "photo")} couldn’t be found. The PDF has a note instead.`,
   ];
-  return sentences.filter(Boolean).join(" ");
+  return sentences.filter(Boolean).join("\n");
 }
 
 export function GenerationFooter({ state, onStart, onCancel, onDismiss }: GenerationFooterProps) {

@@ -61,7 +61,7 @@ export function SectionSwitches({ counts, sections, isDisabled, onChange }: Sect
     {
       key: "visitPhotos",
       title: "Visit photos",
-      detail: formatCount(counts.visitPhotoCount, "photo"),
+      detail: joinDetails([formatCount(counts.visitPhotoCount, "photo"), "four to a page"]),
     },
     {
       key: "voucherPhotos",

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
 
 import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 
 import { showToast } from "@/components/ui/toast";
 import { useStore } from "@/services/services-context";
-import { useForegroundEffect } from "@/services/use-foreground-effect";
 
 import { GenerationCancelledError } from "../lib/cancellation";
 import { type GeneratedReport, type PhotoProgress, generateReport } from "../lib/generate-report";
@@ -34,9 +34,12 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
   const hasLeftAppRef = useRef(false);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
-  useForegroundEffect(() => {
-    hasLeftAppRef.current = true;
-  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => {
+      hasLeftAppRef.current = true;
+    });
+    return () => subscription.remove();
+  }, []);
 
   async function runGeneration(sections: WorksheetSections, signal: AbortSignal) {
     if (await offerReconciliation(store, periodId)) await queryClient.invalidateQueries();
@@ -51,7 +54,7 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
     void store.analytics.track("pdf_generated", 1);
     setState({ status: "finished", report });
 
-    // The share sheet must not open over another screen, or over the app lock.
+    // The share sheet must not open in the background, or over another screen or the app lock.
     const [firstPath] = report.paths;
     if (firstPath && navigation.isFocused() && !hasLeftAppRef.current) sharePdf(firstPath);
     else showToast("Your PDF is ready on the Report tab");

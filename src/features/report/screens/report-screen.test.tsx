@@ -59,14 +59,16 @@ describe("generating", () => {
     expect(screen.queryByText(/Couldn't create/)).toBeNull();
   });
 
-  test("opens no share sheet when the app was left meanwhile", async () => {
+  test.each([
+    ["is in the background", ["background"] as const],
+    ["has returned from the background", ["background", "active"] as const],
+  ])("opens no share sheet when the app %s", async (_, appStates) => {
     const context = await createTestContext();
     const resumePrinter = suspendPrinter(context);
     await renderApp(context.services, "/report");
 
     await press("Generate PDF");
-    await changeAppState("background");
-    await changeAppState("active");
+    for (const appState of appStates) await changeAppState(appState);
     await resumePrinter();
 
     expect(context.services.sharedPaths).toEqual([]);

@@ -63,13 +63,13 @@ export function ReportScreen() {
           {query.data.latestReport && (
             <LatestReportCard report={query.data.latestReport} onShare={sharePdf} />
           )}
+          <FilingCheckList checks={query.data.checks} />
           <SectionSwitches
             counts={query.data.counts}
             sections={sections}
             isDisabled={generation.state.status === "running"}
             onChange={setSections}
           />
-          <FilingCheckList checks={query.data.checks} />
           <View>
             <SectionHeading title="In your own words" />
             <ListRow
