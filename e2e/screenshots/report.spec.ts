@@ -1,3 +1,4 @@
+import { PDFDocument } from "@cantoo/pdf-lib";
 import type { Page } from "@playwright/test";
 
 import { PRINT_PATH } from "@dev/server/print-endpoint";
@@ -9,6 +10,24 @@ function scrollToEnd(page: Page): Promise<void> {
   return page
     .getByRole("button", { name: /^Export schedules as CSV/ })
     .evaluate((element) => element.scrollIntoView());
+}
+
+/** One page and an unused stream, which leave no room for a photo in the first volume. */
+async function createFullVolume(): Promise<Buffer> {
+  const document = await PDFDocument.create();
+  document.context.register(document.context.stream(new Uint8Array(24_000_000)));
+  return Buffer.from(await document.save());
+}
+
+/** Makes one photo unreadable, as a damaged file would be. */
+function failNextImageDecode(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { decode } = HTMLImageElement.prototype;
+    HTMLImageElement.prototype.decode = () => {
+      HTMLImageElement.prototype.decode = decode;
+      return Promise.reject(new Error("The image cannot be decoded."));
+    };
+  });
 }
 
 test("report", async ({ page }) => {
@@ -63,6 +82,20 @@ test("progress and failure", async ({ page }) => {
   await captureState(page, "report-check-items");
 });
 
+test("volumes and missing photos", async ({ page }) => {
+  await openPreview(page, "year", "/report");
+  const body = await createFullVolume();
+  await page.route(`**${PRINT_PATH}`, (route) => route.fulfill({ body }));
+  await failNextImageDecode(page);
+
+  await page.getByRole("switch", { name: "Visit photos" }).click();
+  await pressButton(page, "Generate PDF");
+  await page.getByText("Share volume 2 of 2").waitFor({ timeout: 120_000 });
+  await page.getByText("1 photo couldn’t be found").waitFor();
+  await page.getByRole("button", { name: "Search" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "report-volumes");
+});
+
 test("longest values", async ({ page }) => {
   await openPreview(page, "longest", "/report");
   await page.getByText("Include in the PDF").waitFor();
@@ -75,13 +108,16 @@ test("balanced, then closed", async ({ page }) => {
   await openPreview(page, "year", "/report");
   await pressButton(page, /^The period is not reconciled/);
   await fillField(page, "Statement balance", "23,888.33");
+  await page.goBack();
+  await page.getByText("It balances, but is not marked").waitFor();
+  await pressButton(page, "Generate PDF");
+  await page.getByText("Mark this period reconciled?").waitFor();
+  await captureState(page, "report-offer");
   await pressButton(page, "Mark reconciled");
-  await page.getByText("Period reconciled").waitFor();
-  await page.goto("/report");
+  await page.getByText("Latest PDF").waitFor({ timeout: 120_000 });
   await page.getByText("Nothing stands out").waitFor();
+  await page.getByRole("button", { name: "Search" }).scrollIntoViewIfNeeded();
   await captureState(page, "report-balanced");
-  await scrollToEnd(page);
-  await captureState(page, "report-no-findings");
 
   await page.goto("/reconcile");
   await pressButton(page, "Close period");

@@ -17,16 +17,16 @@ interface AppendixPhoto {
 export interface AppendixPage {
   runningHead: string;
   title: string;
-  /** The page is divided into this many equal slots, one above the other. */
-  slotCount: number;
+  /** The page is a grid with this many columns and as many rows. */
+  gridSize: number;
   /** The photos' long edge, in pixels. */
   maxEdge: number;
   photos: AppendixPhoto[];
 }
 
-const VISIT_LAYOUT = { title: "Visit photos", slotCount: 2, maxEdge: 1000 };
+const VISIT_LAYOUT = { title: "Visit photos", gridSize: 2, maxEdge: 800 };
 /** A full page at about 190 pixels an inch keeps a bill's small print legible. */
-const VOUCHER_LAYOUT = { title: "Voucher appendix", slotCount: 1, maxEdge: 1600 };
+const VOUCHER_LAYOUT = { title: "Voucher appendix", gridSize: 1, maxEdge: 1600 };
 
 function formatAsciiAmount(cents: number, currency: Currency): string {
   const magnitude = formatAmountInput(cents);
@@ -56,7 +56,7 @@ export function listAppendixPages(
   }
 
   function paginate(layout: typeof VISIT_LAYOUT, captioned: AppendixPhoto[]): AppendixPage[] {
-    const { slotCount } = layout;
+    const slotCount = layout.gridSize ** 2;
     return Array.from({ length: Math.ceil(captioned.length / slotCount) }, (_, index) => ({
       ...layout,
       runningHead,

@@ -54,11 +54,17 @@ async function readVolumes({ store }: TestContext, paths: string[]) {
   return Promise.all(paths.map(async (path) => readPdfPages(await store.files.readBytes(path))));
 }
 
-describe("a year of records", () => {
+describe.each([
+  ["Chromium's size", 1],
+  ["WebKit's size", 1.07],
+])("a year of records printed at %s", (_, zoom) => {
   let pages: string[];
 
   beforeAll(async () => {
     const services = createTestServices();
+    const { print } = services.pdfPrinter;
+    services.pdfPrinter.print = (html, margins) =>
+      print(html.replace("<body>", `<body style="zoom: ${zoom}">`), margins);
     const store = await openStore(services);
     const periodId = await loadSampleRecords(store, {
       seed: 1,
@@ -67,7 +73,7 @@ describe("a year of records", () => {
       visitCount: 3,
       decisionCount: 2,
       conditionCount: 2,
-      visitPhotoCount: 1,
+      visitPhotoCount: 5,
       createJpeg: async () => ({ ...JPEG_SIZE, bytes: createJpeg(JPEG_SIZE) }),
     });
     await store.database.write((session) => session.update(wards).set({ name: "Mẫu Образец" }));
@@ -89,8 +95,10 @@ describe("a year of records", () => {
     expect(pages[0]).toContain("Mẫu Образец");
   });
 
-  test("captions a visit photo with its visit's date, above the footer", () => {
-    expect(pages.at(-1)).toMatch(/Visit photos Visit on \d\d\/\d\d\/2026 Private worksheet/);
+  test("prints four visit photos to a page, each with its visit's date", () => {
+    const captionCounts = pages.map((page) => page.match(/Visit on \d\d\/\d\d\/2026/g)?.length);
+
+    expect(captionCounts.slice(-2)).toEqual([4, 1]);
   });
 });
 
@@ -157,8 +165,10 @@ describe("the voucher appendix", () => {
     ]);
     for (const path of paths) expect(await files.getByteCount(path)).toBeLessThan(25_000_000);
     const [first, second] = await readVolumes(context, paths);
-    expect(first?.at(-1)).toMatch(/Voucher B-2.*not legal advice.*Page 3 of 3 Volume 1/);
-    expect(second?.at(-1)).toMatch(/Voucher B-3.*not legal advice.*Page 1 of 1 Volume 2/);
+    expect(first?.at(-1)).toMatch(
+      /Voucher B-2.*not legal advice.*Page 3 of 3 Volume 1, continued in volume 2/,
+    );
+    expect(second?.at(-1)).toMatch(/Voucher B-3.*not legal advice.*Page 1 of 1 Volume 2 of 2/);
   });
 });
 

@@ -18,6 +18,26 @@ const FOOTER_RULE_Y = 58;
 const FOOTER_TEXT = { y: 46, size: 8, lineHeight: 10.5 };
 const APPENDIX_HEAD_HEIGHT = 46;
 const CAPTION_HEIGHT = 28;
+const COLUMN_GAP = 16;
+
+interface PhotoSlot {
+  x: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** The area under the caption of the photo at `index`. The grid is filled row by row. */
+function getPhotoSlot(index: number, gridSize: number): PhotoSlot {
+  const columnWidth = (CONTENT_SIZE.width + COLUMN_GAP) / gridSize;
+  const rowHeight = (CONTENT_SIZE.height - APPENDIX_HEAD_HEIGHT) / gridSize;
+  return {
+    x: LEFT + (index % gridSize) * columnWidth,
+    top: TOP - APPENDIX_HEAD_HEIGHT - Math.floor(index / gridSize) * rowHeight - CAPTION_HEIGHT,
+    width: columnWidth - COLUMN_GAP,
+    height: rowHeight - CAPTION_HEIGHT,
+  };
+}
 
 /** One PDF file, held in memory until it is saved. */
 export interface PdfVolume {
@@ -50,9 +70,9 @@ export async function openPdfVolume(printedPdf: Uint8Array | null): Promise<PdfV
     page.drawLine({ start: { x: LEFT, y }, end: { x: RIGHT, y }, thickness, color });
   }
 
-  function drawPhoto(page: PDFPage, image: PDFImage, top: number, maxHeight: number) {
-    const { width, height } = image.scaleToFit(CONTENT_SIZE.width, maxHeight);
-    const frame = { x: LEFT, y: top - height, width, height };
+  function drawPhoto(page: PDFPage, image: PDFImage, slot: PhotoSlot) {
+    const { width, height } = image.scaleToFit(slot.width, slot.height);
+    const frame = { x: slot.x, y: slot.top - height, width, height };
     page.drawImage(image, frame);
     page.drawRectangle({ ...frame, borderWidth: 0.5, borderColor: grayscale(0.8) });
   }
@@ -70,23 +90,22 @@ export async function openPdfVolume(printedPdf: Uint8Array | null): Promise<PdfV
   }
 
   return {
-    async addAppendixPage({ runningHead, title, slotCount, photos }, jpegs) {
+    async addAppendixPage({ runningHead, title, gridSize, photos }, jpegs) {
       const page = document.addPage([PAGE_SIZE.width, PAGE_SIZE.height]);
       const mutedText = { x: LEFT, size: 10, font: getFont("Helvetica"), color: grayscale(0.27) };
       page.drawText(runningHead, { ...mutedText, y: TOP - 10 });
       page.drawText(title, { x: LEFT, y: TOP - 35, size: 15, font: getFont("TimesRomanBold") });
       drawRule(page, TOP - 44, 1.5, rgb(0.12, 0.23, 0.37));
 
-      const slotHeight = (CONTENT_SIZE.height - APPENDIX_HEAD_HEIGHT) / slotCount;
       for (const [index, { caption }] of photos.entries()) {
-        const photoTop = TOP - APPENDIX_HEAD_HEIGHT - index * slotHeight - CAPTION_HEIGHT;
+        const slot = getPhotoSlot(index, gridSize);
         const font = getFont("HelveticaBold");
-        page.drawText(caption, { x: LEFT, y: photoTop + 7, size: 10, font });
+        page.drawText(caption, { x: slot.x, y: slot.top + 7, size: 10, font });
         const jpeg = jpegs[index];
         if (jpeg) {
-          drawPhoto(page, await document.embedJpg(jpeg), photoTop, slotHeight - CAPTION_HEIGHT);
+          drawPhoto(page, await document.embedJpg(jpeg), slot);
         } else {
-          page.drawText(MISSING_PHOTO_TEXT, { ...mutedText, y: photoTop - 10 });
+          page.drawText(MISSING_PHOTO_TEXT, { ...mutedText, x: slot.x, y: slot.top - 10 });
         }
       }
     },

@@ -69,18 +69,13 @@ export function sumByParty(entries: ScheduleEntry[]): Subtotal[] {
     .sort(compareLargestFirst);
 }
 
-/** The amounts that one party paid or was paid more than once. */
+/** The amounts that one party paid or was paid more than once, listed party by party. */
 export function findRepeatedAmounts(entries: ScheduleEntry[]): RepeatedAmount[] {
-  return [...groupBy(entries, (entry) => entry.amountCents)]
-    .filter(([, equalEntries]) => equalEntries.length > 1)
-    .flatMap(([amountCents, equalEntries]) =>
-      sumByParty(equalEntries).map(({ name, entries: { length } }) => ({
-        party: name,
-        count: length,
-        amountCents,
-      })),
-    )
-    .filter(({ count }) => count > 1);
+  return sumByParty(entries).flatMap(({ name, entries: partyEntries }) =>
+    [...groupBy(partyEntries, (entry) => entry.amountCents)]
+      .filter(([, { length }]) => length > 1)
+      .map(([amountCents, { length }]) => ({ party: name, count: length, amountCents })),
+  );
 }
 
 /** Lists the categories of both periods; those that only the previous period has come last. */

@@ -26,6 +26,13 @@ interface WrittenVolumes {
   missingPhotoCount: number;
 }
 
+/** The number of volumes is not known until the last one is saved. */
+function formatVolumeLabel(volumeNumber: number, isLast: boolean): string {
+  return isLast
+    ? `Volume ${volumeNumber} of ${volumeNumber}`
+    : `Volume ${volumeNumber}, continued in volume ${volumeNumber + 1}`;
+}
+
 /** Null when the photo's file is missing or damaged. `outputPath` is a temporary file. */
 async function readDownsizedJpeg(
   store: Store,
@@ -60,7 +67,7 @@ export async function writeVolumes(store: Store, request: VolumeRequest): Promis
     const volumeNumber = fileNames.length + 1;
     const isOnlyVolume = isLast && volumeNumber === 1;
     const fileName = isOnlyVolume ? `${fileStem}.pdf` : `${fileStem}-volume-${volumeNumber}.pdf`;
-    const bytes = await volume.save(isOnlyVolume ? null : `Volume ${volumeNumber}`);
+    const bytes = await volume.save(isOnlyVolume ? null : formatVolumeLabel(volumeNumber, isLast));
     await store.files.writeBytes(`${outputDirectory}/${fileName}`, bytes);
     fileNames.push(fileName);
   }

@@ -23,7 +23,13 @@ export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Ht
   return { markup };
 }
 
-/** Keeps a right-to-left name from reordering the figures beside it. */
+/** Embeddings, overrides and isolates. Pasted text can contain an unterminated one. */
+const DIRECTION_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
+const RIGHT_TO_LEFT_PATTERN =
+  /[\u0590-\u08ff\u200f\ufb1d-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Keeps right-to-left `text` from reordering the figures beside it. */
 export function isolateDirection(text: string): string {
-  return /[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text;
+  const plainText = text.replace(DIRECTION_CONTROL_PATTERN, "");
+  return RIGHT_TO_LEFT_PATTERN.test(plainText) ? `\u2068${plainText}\u2069` : plainText;
 }

@@ -1,5 +1,5 @@
 import { formatNumericDate } from "@/lib/dates";
-import type { Transaction } from "@/lib/db/schema";
+import type { Period, Transaction } from "@/lib/db/schema";
 import { formatAmount, sumAmountCents } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 
@@ -32,6 +32,11 @@ export function listAccountFigures({ summary, currency }: Worksheet): Figure[] {
   ];
 }
 
+/** From a statement dated after the period, the guardian enters the balance on its last day. */
+function formatBalanceDateSuffix({ statementDate, endDate }: Period): string {
+  return statementDate && statementDate > endDate ? ` on ${formatNumericDate(endDate)}` : "";
+}
+
 function listStatementFigures({ summary, currency }: Worksheet): Figure[] {
   const { period, statementBalanceCents, endingBalanceCents, differenceCents } = summary;
   const formatCents = (cents: number | null) =>
@@ -41,7 +46,10 @@ function listStatementFigures({ summary, currency }: Worksheet): Figure[] {
       label: "Statement date",
       value: period.statementDate && formatNumericDate(period.statementDate),
     },
-    { label: "Statement balance", value: formatCents(statementBalanceCents) ?? "Not entered" },
+    {
+      label: `Statement balance${formatBalanceDateSuffix(period)}`,
+      value: formatCents(statementBalanceCents) ?? "Not entered",
+    },
     { label: "Ending balance by the records", value: formatCents(endingBalanceCents) },
     { label: "Difference", value: formatCents(differenceCents), isTotal: true },
   ];
@@ -87,7 +95,7 @@ function renderBreakdown({ summary, breakdown, schedules, currency }: Worksheet)
     ],
     rows: [
       ...breakdown.accounts.map(({ name, balanceCents }) => [
-        [name, "Closing balance"],
+        [name, `Closing balance${formatBalanceDateSuffix(summary.period)}`],
         formatAmount(balanceCents, currency),
       ]),
       ...breakdown.unclearedTransactions.map(toUnclearedRow),
@@ -100,7 +108,7 @@ export function renderReconciliationSection(worksheet: Worksheet): Html {
   const scopeNote = "This summary covers cash accounts only.";
   return html`${renderFigures("Reconciliation summary", listAccountFigures(worksheet), scopeNote)}
   ${renderBanner(worksheet)}
+  ${renderFigures("Other figures that forms ask for", listOtherFigures(worksheet))}
   ${renderFigures("Comparison with the statement", listStatementFigures(worksheet))}
-  ${renderBreakdown(worksheet)}
-  ${renderFigures("Other figures that forms ask for", listOtherFigures(worksheet))}`;
+  ${renderBreakdown(worksheet)}`;
 }

@@ -15,7 +15,7 @@ import {
 import type { PreviousPeriod, Worksheet } from "../worksheet";
 import { type Html, html, isolateDirection } from "./html";
 import { renderTable } from "./table";
-import { type Column, getAmountWidth } from "./table-layout";
+import { type Cell, type Column, getAmountWidth } from "./table-layout";
 
 const LABELS = {
   receipt: {
@@ -35,6 +35,10 @@ const LABELS = {
     total: "Total disbursements",
   },
 };
+
+/** A subtotal with more than these continues in another row, so that each row fits on a page. */
+const MAX_NUMBERS_PER_ROW = 100;
+const MAX_REPEATED_AMOUNTS_PER_ROW = 10;
 
 interface Schedule {
   type: TransactionType;
@@ -83,17 +87,31 @@ function formatRepeatedAmounts({ name, entries }: Subtotal, currency: Currency):
   });
 }
 
+function toSubtotalRows(subtotal: Subtotal, currency: Currency): Cell[][] {
+  const numbers = subtotal.entries.map((entry) => entry.number);
+  const repeatedAmounts = formatRepeatedAmounts(subtotal, currency);
+  const rows: Cell[][] = [];
+  while (numbers.length + repeatedAmounts.length > 0) {
+    const isFirstRow = rows.length === 0;
+    rows.push([
+      [
+        isFirstRow ? subtotal.name : `${isolateDirection(subtotal.name)}, continued`,
+        ...repeatedAmounts.splice(0, MAX_REPEATED_AMOUNTS_PER_ROW),
+      ],
+      { unbreakableItems: numbers.splice(0, MAX_NUMBERS_PER_ROW) },
+      isFirstRow ? formatAmount(subtotal.amountCents, currency) : "",
+    ]);
+  }
+  return rows;
+}
+
 function renderSubtotals(schedule: Schedule, heading: string, subtotals: Subtotal[]): Html[] {
   const labels = LABELS[schedule.type];
   const { amountColumn, total } = getTotalCells(schedule);
   return renderTable({
     title: `${labels.plural} by ${heading.toLowerCase()}`,
     columns: [{ heading }, { heading: labels.numbers, width: 190 }, amountColumn],
-    rows: subtotals.map((subtotal) => [
-      [subtotal.name, ...formatRepeatedAmounts(subtotal, schedule.currency)],
-      { unbreakableItems: subtotal.entries.map((entry) => entry.number) },
-      formatAmount(subtotal.amountCents, schedule.currency),
-    ]),
+    rows: subtotals.flatMap((subtotal) => toSubtotalRows(subtotal, schedule.currency)),
     total,
   });
 }

@@ -17,7 +17,7 @@ body {
   -webkit-text-size-adjust: none;
 }
 h1, h2 { font-family: "Times New Roman", Times, serif; }
-h1 { margin: 6pt 0 2pt; font-size: 24pt; line-height: 29pt; }
+h1 { margin: 6pt 0 2pt; font-size: 24pt; line-height: 29pt; text-align: left; }
 h1.compact { font-size: 14pt; line-height: 18pt; }
 h2 {
   margin: 22pt 0 3pt;
@@ -46,10 +46,11 @@ h3 { margin-top: 12pt; padding-bottom: 4pt; border-bottom: 0.75pt solid #111; fo
 .detail { color: #444; }
 .nowrap { white-space: nowrap; }
 .multiline { white-space: pre-wrap; }
+h1, b, td, td .detail, .multiline { unicode-bidi: plaintext; }
 table { width: 100%; border-collapse: separate; border-spacing: 0; table-layout: fixed; }
 .unbroken tr { page-break-inside: avoid; }
 .oversized { page-break-before: always; }
-.running-head + .oversized { page-break-before: auto; }
+.running-head + div { page-break-before: auto; page-break-inside: auto; }
 th, td {
   padding: ${ROW_PADDING}pt ${COLUMN_GAP}pt ${ROW_PADDING}pt 0;
   border-bottom: 0.5pt solid #ccc;

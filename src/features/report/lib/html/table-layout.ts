@@ -1,4 +1,5 @@
 import { CONTENT_SIZE } from "../page-layout";
+import { DIGIT_WIDTH, estimateLineCount } from "./line-count";
 import { COLUMN_GAP, LINE_HEIGHT, ROW_PADDING } from "./stylesheet";
 
 export interface Column {
@@ -22,27 +23,20 @@ interface RowGroup {
 /** WebKit prints this much larger than Chromium, so less fits on its pages. */
 const WEBKIT_SCALE = 1.07;
 const USABLE_WIDTH = CONTENT_SIZE.width / WEBKIT_SCALE;
-/** Leaves room for the title and the heading row. */
-export const MAX_ROWS_HEIGHT = CONTENT_SIZE.height / WEBKIT_SCALE - 52;
+/** The "continued" line and the heading row. */
+const TABLE_HEAD_HEIGHT = 45;
+/** A group that overflows leaves its last row alone on a page, so the estimate has a tolerance. */
+const HEIGHT_TOLERANCE = 2 * LINE_HEIGHT;
+export const MAX_ROWS_HEIGHT =
+  CONTENT_SIZE.height / WEBKIT_SCALE - TABLE_HEAD_HEIGHT - HEIGHT_TOLERANCE;
+/** A border is at least one CSS pixel wide. */
+const ROW_BORDER_WIDTH = 0.75;
 /** The running head and the full-size title above a section's first table. */
 const SECTION_HEAD_HEIGHT = 28;
-
-const AVERAGE_CHARACTER_WIDTH = 5;
-const DIGIT_WIDTH = 5.6;
-const WIDE_CHARACTER_WIDTH = 10;
 
 /** The width of a column in which the longest of `amounts` does not wrap. */
 export function getAmountWidth(amounts: string[]): number {
   return COLUMN_GAP + DIGIT_WIDTH * Math.max(9, ...amounts.map((amount) => amount.length));
-}
-
-function estimateLineCount(text: string, width: number): number {
-  if (text.length * WIDE_CHARACTER_WIDTH <= width) return 1;
-  const capitalCount = text.match(/[A-Z]/g)?.length ?? 0;
-  const wideCount = text.match(/[\u2e80-\uffff]/g)?.length ?? 0;
-  return Math.ceil(
-    ((text.length + capitalCount / 3 + wideCount) * AVERAGE_CHARACTER_WIDTH) / width,
-  );
 }
 
 function estimateCellLineCount(cell: Cell, width: number): number {
@@ -53,7 +47,7 @@ function estimateCellLineCount(cell: Cell, width: number): number {
 
 function estimateRowHeight(row: Cell[], textWidths: number[]): number {
   const lineCounts = row.map((cell, index) => estimateCellLineCount(cell, textWidths[index] ?? 0));
-  return Math.max(...lineCounts) * LINE_HEIGHT + 2 * ROW_PADDING + 0.5;
+  return Math.max(...lineCounts) * LINE_HEIGHT + 2 * ROW_PADDING + ROW_BORDER_WIDTH;
 }
 
 /**

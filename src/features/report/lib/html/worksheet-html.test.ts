@@ -118,6 +118,29 @@ test("a category lists its vouchers and its repeated amounts", async () => {
   );
 });
 
+test("a category with many repeated amounts continues in a row without a subtotal", async () => {
+  const context = await createTestContext();
+  for (let index = 0; index < 22; index += 1) {
+    await addReceipt(context, { amount: String(1 + (index % 11)) });
+  }
+
+  expect(await renderText(context)).toContain(
+    "A-22 $132.00 Pension, continued Pension fund: 2 × $11.00 = $22.00 Total receipts $132.00",
+  );
+});
+
+test.each([
+  ["a right-to-left name", "שלום", "\u2068שלום\u2069"],
+  ["Arabic presentation forms", "\ufee3\ufeae", "\u2068\ufee3\ufeae\u2069"],
+  ["an unterminated direction override", "\u202eBank", "Bank"],
+])("%s cannot reorder the figures beside it", async (_, party, expectedName) => {
+  const context = await createTestContext();
+  await addReceipt(context, { party });
+  await addReceipt(context, { party });
+
+  expect(await renderText(context)).toContain(`Pension ${expectedName}: 2 × $250.00`);
+});
+
 test("compares each category with the previous period", async () => {
   const previous = await createTestContext();
   await addDisbursement(previous, { amount: "100.00" });
@@ -159,6 +182,16 @@ test("prints the worked-out statement balance", async () => {
     "Checking Closing balance $19,253.96 Less disbursement not yet cleared " +
       "B-1 · 03/05/2026 · Corner Pharmacy · No. 1187 −$30.00 Statement balance $19,223.96",
   );
+});
+
+test.each([
+  ["2026-12-31", "Statement date 12/31/2026 Statement balance $1,000.00"],
+  ["2027-01-15", "Statement date 01/15/2027 Statement balance on 12/31/2026 $1,000.00"],
+])("says which day's balance a statement dated %s gives", async (date, expectedText) => {
+  const context = await createTestContext();
+  await saveStatement(context.store, context.periodId, { balance: "1,000.00", date });
+
+  expect(await renderText(context)).toContain(expectedText);
 });
 
 describe("the banner", () => {

@@ -63,7 +63,7 @@ export function renderWorksheetHtml(worksheet: Worksheet, sections: WorksheetSec
   const { ward, summary } = worksheet;
   const runningHead = joinDetails([
     isolateDirection(ward.name),
-    ward.caseNumber && `Case ${ward.caseNumber}`,
+    ward.caseNumber && `Case ${isolateDirection(ward.caseNumber)}`,
     formatPeriodDates(summary.period),
   ]);
   const renderSection = (content: Html) =>
