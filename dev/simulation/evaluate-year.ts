@@ -35,6 +35,8 @@ function describeRow({ date, amountCents, description, checkNumber }: Omit<BankR
     .trim()
     .split(" ")
     .slice(0, 4)
+    // The serial number's length decides where the bank cuts the last word.
+    .map((word) => word.slice(0, 4))
     .join(" ");
   return `row ${date} ${amountCents} ${checkNumber || payeeText}`;
 }

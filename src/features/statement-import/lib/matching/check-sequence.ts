@@ -3,6 +3,7 @@ import type { CalendarDate } from "@/lib/dates";
 import { groupBy } from "@/lib/group-by";
 
 import type { BankRow } from "../bank-statement";
+import { countWhere } from "../collections";
 import type { EntryItem, ItemPair, RowItem } from "./match-items";
 
 /** A larger step between two numbers suggests another checkbook, or the bank's bill payer. */
@@ -10,17 +11,24 @@ const MAX_NUMBER_GAP = 25;
 /** Equal amounts this close together can be mistaken for one another. */
 const MIN_DISTINCT_GAP_DAYS = 20;
 
-export interface DayRange {
+/** Where a check lies in the checkbook, judged from its nearest certain neighbors. */
+export interface CheckPosition {
   firstDay: number;
   lastDay: number;
-  /** Estimated from the check number; null without any certain neighbor. */
-  likeliestDay: number | null;
+  /** For each neighbor, the index that the check's entry would have in `Checkbook.entryIndexes`. */
+  expectedIndexes: number[];
+}
+
+export interface Checkbook {
+  /** The entries that were probably paid by check, numbered in the order of writing. */
+  entryIndexes: Map<EntryItem, number>;
+  positions: Map<RowItem, CheckPosition>;
 }
 
 /** A neighboring check whose entry is known. */
 interface Anchor {
   day: number;
-  numberGap: number;
+  expectedIndex: number;
 }
 
 type Check = Pick<BankRow, "checkNumber" | "amountCents">;
@@ -68,52 +76,68 @@ function listDistinctEntries(entries: EntryItem[]): Set<EntryItem> {
   );
 }
 
-function estimateWritingDay(daysPerCheck: number, lower?: Anchor, upper?: Anchor): DayRange {
-  const range = { firstDay: lower?.day ?? -Infinity, lastDay: upper?.day ?? Infinity };
-  if (!upper)
-    return { ...range, likeliestDay: lower ? lower.day + lower.numberGap * daysPerCheck : null };
-  if (!lower) return { ...range, likeliestDay: upper.day - upper.numberGap * daysPerCheck };
-  const share = lower.numberGap / (lower.numberGap + upper.numberGap);
-  return { ...range, likeliestDay: lower.day + share * (upper.day - lower.day) };
+/** An entry counts as a check when most entries of its payee paired with checks. */
+function indexCheckEntries(entries: EntryItem[], pairs: ItemPair[]): Map<EntryItem, number> {
+  const checkPayeeKeys = new Set(
+    [...groupBy(pairs, ({ entry }) => entry.payeeKey)]
+      .filter(([, group]) => countWhere(group, ({ row }) => row.isCheck) > group.length / 2)
+      .map(([payeeKey]) => payeeKey),
+  );
+  return new Map(
+    entries
+      .filter(({ amountCents, mayBeDuplicate }) => amountCents < 0 && !mayBeDuplicate)
+      .filter(({ checkNumber, payeeKey }) => checkNumber !== null || checkPayeeKeys.has(payeeKey))
+      .sort(
+        (first, second) => first.day - second.day || first.source.sequence - second.source.sequence,
+      )
+      .map((entry, index) => [entry, index]),
+  );
 }
 
-/** Bounds the day on which each check was written by its nearest certain neighbors in `pairs`. */
-export function findCheckWritingDays(
+/** Locates each check among the entries, from the pairs in `pairs` that are certain. */
+export function reconstructCheckbook(
   entries: EntryItem[],
   rows: RowItem[],
   pairs: ItemPair[],
-): Map<RowItem, DayRange> {
+): Checkbook {
+  const entryIndexes = indexCheckEntries(entries, pairs);
   const distinctEntries = listDistinctEntries(entries);
-  const certainDays = new Map(
+  const certainEntries = new Map(
     pairs
       .filter(({ row }) => row.checkNumber !== null)
       .filter(
         ({ entry, row }) => entry.checkNumber === row.checkNumber || distinctEntries.has(entry),
       )
-      .map(({ entry, row }) => [row, entry.day]),
+      .map(({ entry, row }) => [row, entry]),
   );
 
   function findPrecedingAnchors(checks: RowItem[]): Map<RowItem, Anchor> {
     const anchors = new Map<RowItem, Anchor>();
-    let previous: { check: RowItem; day: number } | undefined;
+    let previous: { check: RowItem; day: number; index: number } | undefined;
     for (const check of checks) {
       if (previous && isSameSequence(previous.check, check)) {
-        anchors.set(check, { day: previous.day, numberGap: getNumberGap(previous.check, check) });
+        const step = Number(check.checkNumber) - Number(previous.check.checkNumber);
+        anchors.set(check, { day: previous.day, expectedIndex: previous.index + step });
       }
-      const day = certainDays.get(check);
-      if (day !== undefined) previous = { check, day };
+      const entry = certainEntries.get(check);
+      const index = entry && entryIndexes.get(entry);
+      if (entry && index !== undefined) previous = { check, day: entry.day, index };
     }
     return anchors;
   }
 
   const checks = listChecks(rows);
-  const daysPerCheck = ((rows.at(-1)?.day ?? 0) - (rows[0]?.day ?? 0)) / checks.length;
   const lowerAnchors = findPrecedingAnchors(checks);
   const upperAnchors = findPrecedingAnchors([...checks].reverse());
-  return new Map(
-    checks.map((check) => [
-      check,
-      estimateWritingDay(daysPerCheck, lowerAnchors.get(check), upperAnchors.get(check)),
-    ]),
-  );
+
+  function getPosition(check: RowItem): CheckPosition {
+    const lower = lowerAnchors.get(check);
+    const upper = upperAnchors.get(check);
+    return {
+      firstDay: lower?.day ?? -Infinity,
+      lastDay: upper?.day ?? Infinity,
+      expectedIndexes: [lower, upper].flatMap((anchor) => anchor?.expectedIndex ?? []),
+    };
+  }
+  return { entryIndexes, positions: new Map(checks.map((check) => [check, getPosition(check)])) };
 }

@@ -246,3 +246,35 @@ test("puts every entry and every row in exactly one list", () => {
 
   fc.assert(property, { seed: 6, numRuns: 200 });
 });
+
+describe("evidence besides the posting date", () => {
+  test("a purchase date in the bank's text decides between equal payments", () => {
+    const { lists } = compare(
+      [["03-02", "Senior Ride", -2500]],
+      [
+        ["03-03", "PURCHASE AUTHORIZED ON 02/27 SENIOR RIDE", -2500],
+        ["03-06", "PURCHASE AUTHORIZED ON 03/02 SENIOR RIDE", -2500],
+      ],
+    );
+
+    expect(lists).toEqual({ matches: ["03-02 03-06"], unmatchedRows: ["03-03"] });
+  });
+
+  test("a gap in the check numbers identifies the unnumbered check that has not cleared", () => {
+    const { lists } = compare(
+      [
+        ["03-02", "Maple Court", -395_000, "101"],
+        ["03-03", "Aide", -15_000],
+        ["03-10", "Aide", -15_000],
+        ["03-17", "Aide", -15_000],
+      ],
+      [
+        ["03-04", "CHECK 101", -395_000, "101"],
+        ["03-18", "CHECK 102", -15_000, "102"],
+        ["03-19", "CHECK 104", -15_000, "104"],
+      ],
+    );
+
+    expect(lists.unmatchedEntries).toEqual(["03-10"]);
+  });
+});

@@ -5,6 +5,7 @@ import { toDayNumber } from "../bank-dates";
 import type { BankRow, BankStatement } from "../bank-statement";
 import { parseCheckNumber } from "../bank-text";
 import { backdateHeldChecks } from "./check-sequence";
+import { findPurchaseDate } from "./purchase-date";
 
 /** A bank row or an entry, reduced to the evidence that the matcher compares. */
 export interface MatchItem<Source> {
@@ -149,7 +150,7 @@ export function createMatchItems(
   const rowsByAmount = groupBy(rows, ({ amountCents }) => amountCents);
   const checkDays = backdateHeldChecks(rows, getDay);
   const rowItems = rows.map((row): RowItem => {
-    const day = checkDays.get(row) ?? getDay(row.date);
+    const day = checkDays.get(row) ?? getDay(findPurchaseDate(row) ?? row.date);
     return {
       source: row,
       day,

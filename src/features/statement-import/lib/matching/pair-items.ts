@@ -1,6 +1,6 @@
 import { createAssignment } from "./assignment";
 import { createCandidateFinder, createPayeeFinder, pairByCheckNumber } from "./candidate-rows";
-import { findCheckWritingDays } from "./check-sequence";
+import { reconstructCheckbook } from "./check-sequence";
 import type { EntryItem, ItemPair, RowItem } from "./match-items";
 import {
   type PairStatistics,
@@ -85,10 +85,12 @@ export function pairItems(
 
   // A trial pairing is mostly right. It shows that "AMZN MKTP" stands for "Amazon" and how fast
   // each payee posts, which keeps different payees with equal amounts apart in the final one.
-  const trialPairs = createPairing(createPairStatistics(checkPairs, new Map())).listPairs();
+  const trialPairs = createPairing(
+    createPairStatistics(checkPairs, { entryIndexes: new Map(), positions: new Map() }),
+  ).listPairs();
   const statistics = createPairStatistics(
     trialPairs,
-    findCheckWritingDays(items.entries, items.rows, trialPairs),
+    reconstructCheckbook(items.entries, items.rows, trialPairs),
   );
   const pairing = createPairing(statistics);
 

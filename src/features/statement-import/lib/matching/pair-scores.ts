@@ -1,7 +1,7 @@
 /** Scores and costs are natural logarithms of rough likelihood ratios, so they add up. */
 import { groupBy } from "@/lib/group-by";
 
-import type { DayRange } from "./check-sequence";
+import type { Checkbook } from "./check-sequence";
 import type { EntryItem, ItemPair, RowItem } from "./match-items";
 
 /** About one row or entry in a thousand has no counterpart. */
@@ -11,6 +11,8 @@ const PAYEE_WORD_SCORE = 4;
 const EARLY_POSTING_COST = 3;
 /** An entry with a reference of digits is usually a check. */
 const MISSING_CHECK_NUMBER_COST = 2;
+/** For each check that lies between an entry and the position that the row's number implies. */
+const SEQUENCE_OFFSET_COST = 2;
 const MAX_OUT_OF_SEQUENCE_COST = 8;
 /** Delays are in weekdays, because banks post nothing on weekends. */
 const TYPICAL_CARD_DELAY_DAYS = 1.5;
@@ -25,17 +27,14 @@ export interface PairStatistics {
   /** True when the row's text paired with any entry of the entry's category. */
   isCategoryAlias(entry: EntryItem, row: RowItem): boolean;
   getTypicalDelayDays(row: RowItem): number;
-  checkWritingDays: Map<RowItem, DayRange>;
+  checkbook: Checkbook;
 }
 
 function getDefaultDelayDays({ isCheck }: RowItem): number {
   return isCheck ? TYPICAL_CHECK_DELAY_DAYS : TYPICAL_CARD_DELAY_DAYS;
 }
 
-export function createPairStatistics(
-  pairs: ItemPair[],
-  checkWritingDays: Map<RowItem, DayRange>,
-): PairStatistics {
+export function createPairStatistics(pairs: ItemPair[], checkbook: Checkbook): PairStatistics {
   const rowByEntry = new Map(pairs.map(({ entry, row }) => [entry, row]));
   const payees = new Map<string, { count: number; aliases: Map<string, ItemPair[]> }>();
   for (const [payeeKey, payeePairs] of groupBy(pairs, ({ entry }) => entry.payeeKey)) {
@@ -65,7 +64,7 @@ export function createPairStatistics(
     },
     isCategoryAlias: (entry, row) => categoryKeys.has(getCategoryKey({ entry, row })),
     getTypicalDelayDays: (row) => delays.get(row.payeeKey) ?? getDefaultDelayDays(row),
-    checkWritingDays,
+    checkbook,
   };
 }
 
@@ -93,17 +92,24 @@ function getDelayCost(entry: EntryItem, row: RowItem, typicalDays: number): numb
   return Math.min(cost, 4 + cost / 4) + (row.day - entry.day) ** 2 / 10_000;
 }
 
-function getSequenceCost({ day }: EntryItem, range: DayRange | undefined): number {
-  if (!range) return 0;
-  const outsideDays = Math.max(0, range.firstDay - day, day - range.lastDay);
-  const cost = outsideDays + Math.abs(day - (range.likeliestDay ?? day)) / 4;
-  return Math.min(MAX_OUT_OF_SEQUENCE_COST, cost);
+function getSequenceCost(entry: EntryItem, row: RowItem, checkbook: Checkbook): number {
+  const position = checkbook.positions.get(row);
+  if (!position || position.expectedIndexes.length === 0) return 0;
+  const outsideDays = Math.max(0, position.firstDay - entry.day, entry.day - position.lastDay);
+  const index = checkbook.entryIndexes.get(entry);
+  const offset =
+    index === undefined
+      ? 1
+      : Math.min(...position.expectedIndexes.map((expected) => Math.abs(index - expected)));
+  return Math.min(MAX_OUT_OF_SEQUENCE_COST, outsideDays + offset * SEQUENCE_OFFSET_COST);
 }
 
 /** An entry costs little to leave unpaired when its row may lie before or after the file. */
 function getUnpairedEntryCost(entry: EntryItem, row: RowItem): number {
-  if (entry.daysAfterFileStart < 0)
-    return row.isCheck ? 0 : Math.max(-4, entry.daysAfterFileStart / 2);
+  if (entry.daysAfterFileStart < 0) {
+    const isRowBackdated = row.day < entry.day - entry.daysAfterFileStart;
+    return row.isCheck || isRowBackdated ? 0 : Math.max(-4, 2.5 - 1.5 * entry.weekdaysBeforeFile);
+  }
   const typicalDays = getDefaultDelayDays(row);
   const startCost = EARLY_POSTING_COST + entry.daysAfterFileStart;
   return Math.min(
@@ -121,7 +127,7 @@ export function scorePair(entry: EntryItem, row: RowItem, statistics: PairStatis
     getUnpairedEntryCost(entry, row) +
     scorePayee(entry, row, statistics) -
     getDelayCost(entry, row, statistics.getTypicalDelayDays(row)) -
-    getSequenceCost(entry, statistics.checkWritingDays.get(row)) -
+    getSequenceCost(entry, row, statistics.checkbook) -
     (isCheckNumberMissing ? MISSING_CHECK_NUMBER_COST : 0)
   );
 }
