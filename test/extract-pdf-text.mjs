@@ -1,4 +1,4 @@
-/** Reads a PDF from standard input and writes each page's text as a JSON array. */
+/** Reads a PDF from standard input and writes the text of its pages as a JSON array. */
 import { buffer } from "node:stream/consumers";
 
 import { extractText } from "unpdf";

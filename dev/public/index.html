@@ -38,7 +38,7 @@
       div:has(> input[role="switch"]) > div:nth-child(2) {
         width: 24px !important;
         height: 24px !important;
-        margin-inline: 3px !important;
+        margin: 3px !important;
         background: white !important;
         box-shadow: 0 1px 2px #0004 !important;
       }

@@ -1,7 +1,7 @@
-import { type Page, expect } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
-import { captureState } from "../capture";
-import { changePreviewState, openPreview, openTab, pressButton, test } from "../preview";
+import { captureQueryStates } from "../capture-query-states";
+import { openPreview, openTab, pressButton, test } from "../preview";
 
 /** How each screen that reads its own data is opened from the Money tab. */
 const OPENERS: Record<string, (page: Page) => Promise<void>> = {
@@ -21,16 +21,6 @@ for (const [name, openScreen] of Object.entries(OPENERS)) {
     await openPreview(page, "year", "/money");
     await page.getByRole("button", { name: /^Maple Court, Dec 2/ }).waitFor();
 
-    await changePreviewState(page, { isDatabasePaused: true });
-    await openScreen(page);
-    await captureState(page, `${name}-loading`);
-
-    await changePreviewState(page, { isDatabasePaused: false, isDatabaseFailing: true });
-    await page.getByText("Couldn’t load this").waitFor();
-    await captureState(page, `${name}-load-error`);
-
-    await changePreviewState(page, { isDatabaseFailing: false });
-    await pressButton(page, "Try again");
-    await expect(page.getByText("Couldn’t load this")).toBeHidden();
+    await captureQueryStates(page, name, () => openScreen(page));
   });
 }
