@@ -6,7 +6,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { chooseBackupFile } from "../backup-steps";
 import { captureScreen, captureState } from "../capture";
-import { changePreviewState, openPreview, test } from "../preview";
+import { changePreviewState, openPreview, pressButton, test } from "../preview";
 
 const BACKUP = readFileSync("test/fixtures/format-1/backup.zip");
 const ENTRIES = unzipSync(BACKUP);
@@ -43,7 +43,8 @@ function waitForText(page: Page, text: string): Promise<void> {
 }
 
 test("restore refusals", async ({ page }) => {
-  await openPreview(page, "empty", "/restore");
+  await openPreview(page, "empty", "/settings/backup");
+  await pressButton(page, "Restore from a backup");
   for (const [name, bytes, message] of REFUSALS) {
     await chooseBackupFile(page, bytes);
     await waitForText(page, message);
@@ -60,6 +61,15 @@ test("restore refusals", async ({ page }) => {
   await chooseBackupFile(page, BACKUP);
   await waitForText(page, "more free space");
   await captureState(page, "restore-refusal-free-space");
+
+  await page.evaluate(() => {
+    window.preview.services.zipArchiver.listEntries = async () => [
+      { path: "wardbook-manifest.json", byteCount: 100, isDirectory: false, isEncrypted: true },
+    ];
+  });
+  await chooseBackupFile(page, BACKUP);
+  await waitForText(page, "given a password");
+  await captureState(page, "restore-refusal-encrypted");
 
   await changePreviewState(page, { isStorageFull: true });
   await chooseBackupFile(page, BACKUP);

@@ -39,7 +39,7 @@ test("listEntries reports uncompressed sizes", async () => {
   ]);
 
   expect(await archiver.listEntries("cache/backup.zip")).toEqual([
-    { path: "a.jpg", byteCount: 90, isDirectory: false },
+    { path: "a.jpg", byteCount: 90, isDirectory: false, isEncrypted: false },
   ]);
 });
 

@@ -26,7 +26,12 @@ export function createZipArchiver(files: FileStore): ZipArchiver {
     },
     async listEntries(archivePath) {
       const entries = await listContents(getNativePath(archivePath));
-      return entries.map(({ path, size, isDirectory }) => ({ path, byteCount: size, isDirectory }));
+      return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
+        path,
+        byteCount: size,
+        isDirectory,
+        isEncrypted,
+      }));
     },
     async extract(archivePath, targetDirectory) {
       await unzip(getNativePath(archivePath), getNativePath(targetDirectory)).catch(

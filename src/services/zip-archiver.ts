@@ -4,6 +4,7 @@ export interface ZipEntry {
   /** Uncompressed. */
   byteCount: number;
   isDirectory: boolean;
+  isEncrypted?: boolean;
 }
 
 /** All paths are FileStore paths. */

@@ -53,6 +53,7 @@ export function findEntryPrefix(entries: ZipEntry[]): string {
     throw new InvalidBackupError(hasArchive ? "nestedBackup" : "notBackup");
   }
   if (secondManifestEntry) throw new InvalidBackupError("nestedBackup");
+  if (manifestEntry.isEncrypted) throw new InvalidBackupError("encrypted");
   if (manifestEntry.byteCount > MAX_MANIFEST_BYTE_COUNT) throw new InvalidBackupError("tooLarge");
   return manifestEntry.path.slice(0, -MANIFEST_PATH.length);
 }
@@ -98,7 +99,7 @@ export function assertManifestFilesExist(
   if (!hasOnlyKnownPaths || !paths.includes(DATABASE_PATH)) {
     throw new InvalidBackupError("alteredFile");
   }
-  const entryPaths = new Set(entries.map(({ path }) => path));
+  const entryPaths = new Set(entries.flatMap(({ path, isDirectory }) => (isDirectory ? [] : path)));
   if (!paths.every((path) => entryPaths.has(`${entryPrefix}${path}`))) {
     throw new InvalidBackupError("missingFile");
   }

@@ -14,6 +14,8 @@ const RESTORE_MESSAGES = {
     "This is one piece of a backup that was unzipped. Choose the zip file itself. If that’s gone, zip the whole folder again and choose the new zip file.",
   nestedBackup:
     "This zip file has one or more backups inside it. Unzip it, then choose the backup you want.",
+  encrypted:
+    "This backup has been given a password. Unzip it on a computer, then zip the folder again without one.",
   missingFile: "Part of this backup is missing. Choose another copy, or an earlier backup.",
   alteredFile:
     "This backup was changed or damaged after it was created. Choose another copy, or an earlier backup.",

@@ -136,12 +136,22 @@ describe("stageRestore", () => {
   test("rejects oversized contents without extracting them", async () => {
     const { services } = await createTestContext();
     services.zipArchiver.listEntries = async () => [
-      { path: "wardbook-manifest.json", byteCount: 100, isDirectory: false },
-      { path: "wardbook.db", byteCount: 20_000_000_000, isDirectory: false },
+      { path: "wardbook-manifest.json", byteCount: 100 },
+      { path: "wardbook.db", byteCount: 20_000_000_000 },
     ];
     const document = await writePickedDocument(services, backup);
 
     await expect(stageRestore(services, document)).rejects.toMatchObject({ reason: "tooLarge" });
+  });
+
+  test("rejects a backup that was zipped again with a password", async () => {
+    const { services } = await createTestContext();
+    services.zipArchiver.listEntries = async () => [
+      { path: "wardbook-manifest.json", byteCount: 100, isEncrypted: true },
+    ];
+    const document = await writePickedDocument(services, backup);
+
+    await expect(stageRestore(services, document)).rejects.toMatchObject({ reason: "encrypted" });
   });
 
   test("refuses before extracting when free space is short", async () => {
