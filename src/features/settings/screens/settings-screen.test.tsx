@@ -45,11 +45,16 @@ describe("Settings", () => {
   });
 
   test.each([
-    [{ reminderDaysBefore: null, reminderTime: null }, "Not set"],
-    [{ reminderDaysBefore: 1, reminderTime: "09:00" }, "1 day before, at 9:00 AM"],
-    [{ reminderDaysBefore: 7, reminderTime: "18:30" }, "7 days before, at 6:30 PM"],
-  ])("describes the reminder %j", async (reminder, expectedText) => {
+    ["Not set", null, null, "granted", "2026-06-15"],
+    ["1 day before, at 9:00 AM", 1, "09:00", "granted", "2026-06-15"],
+    ["7 days before, at 6:30 PM", 7, "18:30", "granted", "2026-06-15"],
+    ["Notifications are off", 7, "09:00", "denied", "2026-06-15"],
+    ["Its time has passed", 7, "09:00", "granted", "2027-06-15"],
+  ])("describes the reminder as %s", async (expectedText, daysBefore, time, permission, today) => {
     const { services, store } = await createTestContext();
+    const reminder = { reminderDaysBefore: daysBefore, reminderTime: time };
+    services.reminders.permission = permission;
+    services.clock.setNow(toLocalDate(today));
     await store.database.write((session) => session.update(periods).set(reminder));
 
     await renderApp(services, "/settings");
