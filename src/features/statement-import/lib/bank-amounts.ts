@@ -9,6 +9,8 @@ const MARKER_PATTERN = /^(cr|dr|db)\.? ?(?=[^a-z])|([^a-z])(cr|dr|db|od)\.?$/i;
 const CURRENCY_PATTERN = /usd|cad|aud|nzd|gbp|eur|(?:us|ca?|au?|nz)\$|\ufffd/gi;
 /** Three decimals are excluded, because "1.200" can be twelve hundred. */
 const PADDED_FRACTION_PATTERN = /([.,]\d\d)0{2,}(?=\D*$)/;
+/** An exporter that negates an amount by prefixing a minus sign writes a credit as "--45.10". */
+const DOUBLE_MINUS_PATTERN = /^--(?=\d)/;
 const BLANK_PATTERN = /^(?:[-\u2013\u2014*]*|\$ ?-|n\/?a|null)$/i;
 
 export function isBlankAmount(text: string): boolean {
@@ -28,6 +30,7 @@ export function parseBankAmountCents(text: string): number | null {
   if (text.length > MAX_AMOUNT_LENGTH) return null;
   const cents = parseAmountCents(
     text
+      .replace(DOUBLE_MINUS_PATTERN, "")
       .replace(MARKER_PATTERN, "$2")
       .replace(CURRENCY_PATTERN, "")
       .replace(PADDED_FRACTION_PATTERN, "$1"),
@@ -43,7 +46,7 @@ export function isBankAmount(text: string): boolean {
 
 /** The first pattern that matches decides, so "ATM deposit" and "Debit refund" are receipts. */
 const DIRECTION_PATTERNS: [RegExp, Direction | null][] = [
-  [/^(?:c|cr|crdt|h|haben|bij|\+)$|refund/, 1],
+  [/^(?:c|cr|crdt|h|haben|bij|\+)$|refund|card credit$/, 1],
   [/^(?:d|dr|db|dbit|s|soll|af|-)$/, -1],
   [/reversal|return|credit card/, null],
   [/debit|withdraw|\bout\b|expense|disbursement/, -1],
@@ -56,4 +59,15 @@ const DIRECTION_PATTERNS: [RegExp, Direction | null][] = [
 export function parseDirection(text: string): Direction | null {
   const words = text.toLowerCase().replaceAll("_", " ").replace(/\.$/, "");
   return DIRECTION_PATTERNS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
+}
+
+const RECEIPT_PATTERN =
+  /deposit|payroll|salary|pension|dividend|benefit|refund|soc(ial)? sec|\bssa\b|transfer from|\binterest\b(?! charge)/i;
+const CARD_PAYMENT_PATTERN = /payment.*thank you|payment received/i;
+const DISBURSEMENT_PATTERN = /\b(purchase|withdrawal|pos|point of sale|fee)\b|^che(ck|que)\b/i;
+
+/** Weak evidence from a row's free text, for files that state no direction. */
+export function inferDirection(description: string): Direction | null {
+  if (RECEIPT_PATTERN.test(description) || CARD_PAYMENT_PATTERN.test(description)) return 1;
+  return DISBURSEMENT_PATTERN.test(description) ? -1 : null;
 }

@@ -12,7 +12,7 @@ const MONTH_NAMES =
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d\d[\d:.+ a-z()/-]*$/;
 /** YYYYMMDD, optionally followed by the time and zone of an OFX timestamp. */
-const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4,6}(?:[.:]\d+)?z?)? ?(?:\[.*\])?$/;
+const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:[t ]?\d{4,6}(?:[.:]\d+)?z?)? ?(?:\[.*)?$/;
 const NUMERIC_PATTERN = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{1,4})\.?$/;
 const NAMED_MONTH_PATTERN = /^(\d{0,4})[-/. ]*([a-z]{3,9})[-/., ]*(\d{1,4})(?:[-/, ]+(\d{2,4}))?$/;
 

@@ -6,27 +6,33 @@ const ROLE_PATTERNS = [
   ["balance", /balance|^(running|ledger|current)?bal$|saldo|solde|kontostand/],
   [
     "postingDate",
-    /(post|book|complet|clear|settle|process).*date|date(post|compta)|buchungs(tag|datum)|^posted(on|at)?$/,
+    /(post|book|complet|clear|process).*date|date(post|compta)|buchungs(tag|datum)|^posted(on|at)?$/,
   ],
   ["date", /^date|date(time|utc)?$|date[mdy]{6,8}$|datum|fecha|^data|^day$|^time(stamp)?$|valuta$/],
-  ["checkNumber", /che(ck|que)(?!ing|amount)|^(chk|chq|ck)|serial|^(num|number|no)$/],
+  [
+    "checkNumber",
+    /che(ck|que)(?!ing|amount|.*(debit|withdraw))|^(chk|chq|ck)|serial|^(num|number|no)$/,
+  ],
   ["status", /status$|^state$/],
   ["account", /^(bank)?(account|acct)(name|number|num|no|id|type|nickname)?$|^currency$/],
   ["description", /desc|^narrati|libell|omschrijving|concepto|verwendungszweck|beschreibung/],
-  ["payee", /payee|merchant(name)?$|^name$|^counterparty(name)?$|^vendor|empfa?nger|^naam/],
+  [
+    "payee",
+    /payee|merchant(name)?$|^name$|^counterparty(name)?$|^vendor|empfa?nger|begue?nstigt|^naam/,
+  ],
   ["memo", /memo|detail|particulars|^notes?$|^text$|remarks|^reference$|^(trans)?actions?$/],
   [
     "other",
-    /ref|id$|number|no$|type|code|method|card|categor|rate$|foreign|local|original|fee|tax|principal|interest$|quantity|price/,
+    /ref|id$|number|no$|type|code|method|card|categor|rate$|foreign|local|original|instructed|fee|tax|principal|interest$|quantity|price/,
   ],
   ["amount", /de?bit.*cre?dit|cre?dit.*de?bit|inout/],
   [
     "debit",
-    /de?bit|withdraw|(paid|money|funds|amount|cash|^)out|^payments?(amount)?$|^charges?$|spent|expense|disburse|^soll|^dr$|cargo/,
+    /de?bit|withdraw|(paid|money|funds|amount|cash|^)out|^payments?(amount)?$|^charges?$|^purchases|^subtractions|spent|expense|disburse|^soll|^dr$|cargo/,
   ],
   [
     "credit",
-    /cre?dit|deposit|(paid|money|funds|cash)in|^(amount)?in(flow)?$|received|income|receipts|^haben|^cr$|abono/,
+    /cre?dit|deposit|(paid|money|funds|cash)in|^(amount)?in(flow)?$|^additions|received|income|receipts|^haben|^cr$|abono/,
   ],
   ["amount", /amount|amt|betrag|montant|import[eo]|bedrag|^value|^net$|^sum$|^total$/],
 ] as const;
@@ -40,7 +46,7 @@ export function getColumnRole(name: string): ColumnRole | null {
   const key = name
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/\((in|out|debit|credit)\)/, "$1")
+    .replace(/\((in|out|debit|credit|fee)\)/, "$1")
     .replace(/\(.*\)|\b(usd|cad|aud|nzd|gbp|eur)$|[^a-z]/g, "");
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }

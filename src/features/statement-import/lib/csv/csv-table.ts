@@ -12,6 +12,8 @@ export interface TableRecord extends CsvRecord {
   isAligned: boolean;
   /** The latest line such as "Account: Savings 1234" above the record, or "". */
   accountTitle: string;
+  /** True between a "Pending transactions" heading and a later "Posted transactions" heading. */
+  isInPendingSection: boolean;
 }
 
 export interface CsvTable {
@@ -46,6 +48,12 @@ function findUsualCellCount(records: CsvRecord[]): number {
   const groups = [...groupBy(records, ({ cells }) => cells.length)];
   groups.sort(([firstCount], [secondCount]) => firstCount - secondCount);
   return findMaxBy(groups, ([, group]) => group.length)?.[0] ?? 0;
+}
+
+/** Excludes an account summary line, whose first date is in another column than the rows' dates. */
+function selectUsualLayout(records: CsvRecord[]): CsvRecord[] {
+  const groups = groupBy(records, ({ cells }) => cells.findIndex(isBankDate));
+  return findMaxBy(groups.values(), (group) => group.length) ?? [];
 }
 
 /** Without recognized names, the header is a row of text directly above the first full row. */
@@ -95,6 +103,10 @@ function toTableRecords(records: CsvRecord[], header: CsvRecord | undefined, usu
   const tableRecords: TableRecord[] = [];
   let accountTitle = "";
   let isUnderOtherHeader = false;
+  const findHeadingLine = (pattern: RegExp) =>
+    records.find(({ cells }) => pattern.test(cells[0] ?? ""))?.lineNumber;
+  const pendingLine = findHeadingLine(/^pending (transactions|activity)/i) ?? Infinity;
+  const postedLine = findHeadingLine(/^posted (transactions|activity)/i) ?? 0;
 
   for (const record of records) {
     const { cells, lineNumber, hasUnclosedQuote } = record;
@@ -112,7 +124,8 @@ function toTableRecords(records: CsvRecord[], header: CsvRecord | undefined, usu
       !hasUnclosedQuote &&
       cells.length > 0 &&
       !hasExtraCells(record, header?.cells.length ?? usualCount, usualCount);
-    tableRecords.push({ ...record, isAligned, accountTitle });
+    const isInPendingSection = lineNumber > pendingLine && lineNumber < postedLine;
+    tableRecords.push({ ...record, isAligned, accountTitle, isInPendingSection });
   }
   return tableRecords;
 }
@@ -146,9 +159,10 @@ export function parseCsvTable(text: string): CsvTable {
   const usualCount = findUsualCellCount(sample);
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(usualCount, header?.cells.length ?? 0));
   const records = toTableRecords(allRecords, header, usualCount);
-  const alignedSample = records
+  const alignedRecords = records
     .slice(0, SAMPLE_SIZE)
     .filter((record) => record.isAligned && isTransactionLike(record));
+  const alignedSample = header ? alignedRecords : selectUsualLayout(alignedRecords);
   return {
     columnNames: Array.from({ length: columnCount }, (_, index) => header?.cells[index] ?? ""),
     preambleRecords: allRecords.slice(0, bodyIndex).filter(isTransactionLike),

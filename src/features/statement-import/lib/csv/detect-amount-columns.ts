@@ -50,7 +50,16 @@ function detectNamedColumns(numericColumns: ColumnProfile[]): AmountColumns | nu
   }
   if (debit && credit) return { debit, credit, balance, isAmbiguous: false };
   if (amount?.contentType === "text") return { amount, balance, isAmbiguous: true };
-  return debit || credit ? { debit, credit, balance, isAmbiguous: true } : null;
+  const namedColumn = debit ?? credit;
+  if (!namedColumn) return null;
+
+  const otherColumn = numericColumns.find(
+    (column) =>
+      column.contentType === "money" &&
+      column !== balance &&
+      findSplitColumns([namedColumn, column]),
+  );
+  return { debit: debit ?? otherColumn, credit: credit ?? otherColumn, balance, isAmbiguous: true };
 }
 
 /** Finds two columns of which nearly every row fills exactly one. */

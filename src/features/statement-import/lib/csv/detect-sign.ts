@@ -1,5 +1,4 @@
-import { parseAmountMarker } from "../bank-amounts";
-import { countWhere } from "../collections";
+import { inferDirection, parseAmountMarker } from "../bank-amounts";
 import { getColumnRole } from "./column-names";
 import type { CsvTable } from "./csv-table";
 import type { Columns } from "./detect-columns";
@@ -7,9 +6,7 @@ import { getCell } from "./read-amounts";
 import type { CsvRow } from "./read-csv-rows";
 import { listChronologicalOrders, measureBalanceAgreement } from "./running-balance";
 
-const RECEIPT_PATTERN =
-  /deposit|payroll|salary|pension|interest (paid|earned|payment)|dividend|benefit|soc(ial)? sec|transfer from/i;
-const CARD_PAYMENT_PATTERN = /thank you|payment received/i;
+const MAX_SURPLUS_ROWS_PER_RECEIPT = 4;
 
 function isExplainedByBalance(rows: CsvRow[], sign: 1 | -1): boolean {
   return listChronologicalOrders(rows).some(
@@ -32,6 +29,23 @@ function isDirectionStated({ columnNames, sampleRows }: CsvTable, columns: Colum
   );
 }
 
+/**
+ * Each score is positive when it supports the signs as written, and negative when it supports
+ * reversing them. None is conclusive: a savings account has more receipts than disbursements, and
+ * a card's running balance is a debt, so it agrees with the wrong signs.
+ */
+function scoreWrittenSigns(rows: CsvRow[]) {
+  let textScore = 0;
+  let countScore = 0;
+  for (const { amountCents, description } of rows) {
+    textScore += Math.sign(amountCents) * (inferDirection(description) ?? 0);
+    countScore -= Math.sign(amountCents);
+  }
+  const balanceScore =
+    Number(isExplainedByBalance(rows, 1)) - Number(isExplainedByBalance(rows, -1));
+  return { textScore, countScore, balanceScore };
+}
+
 /** Decides whether `rows` have disbursements as positive amounts, as card issuers write them. */
 export function detectSign(
   table: CsvTable,
@@ -41,23 +55,24 @@ export function detectSign(
   if (rows.length === 0 || isDirectionStated(table, columns)) {
     return { isReversed: false, isAmbiguous: false };
   }
-  const positiveRows = rows.filter(({ amountCents }) => amountCents > 0);
-  const negativeRows = rows.filter(({ amountCents }) => amountCents < 0);
-  // A card's running balance is a debt, so it agrees with the reversed signs.
-  if (negativeRows.some(({ description }) => CARD_PAYMENT_PATTERN.test(description))) {
-    const isReversed = positiveRows.length >= negativeRows.length;
-    return { isReversed, isAmbiguous: isReversed };
+  const { textScore, countScore, balanceScore } = scoreWrittenSigns(rows);
+  const isReversed =
+    textScore <= 0 &&
+    [textScore < 0, countScore <= 0, balanceScore < 0].filter(Boolean).length >= 2;
+  if (isReversed) return { isReversed, isAmbiguous: balanceScore >= 0 };
+  if (textScore < 0) return { isReversed, isAmbiguous: true };
+
+  if (textScore > 0) {
+    const mayBeUnsigned =
+      rows.every(({ amountCents }) => amountCents > 0) &&
+      rows.some(({ description }) => inferDirection(description) !== 1);
+    // A few shop names such as "Benefit Cosmetics" do not explain many positive rows.
+    const mayBeCard = -countScore > MAX_SURPLUS_ROWS_PER_RECEIPT * textScore;
+    return { isReversed, isAmbiguous: mayBeCard || (mayBeUnsigned && balanceScore <= 0) };
   }
-
-  const isReversed = isExplainedByBalance(rows, -1);
-  if (isReversed !== isExplainedByBalance(rows, 1)) return { isReversed, isAmbiguous: false };
-
-  const countReceipts = (someRows: CsvRow[]) =>
-    countWhere(someRows, ({ description }) => RECEIPT_PATTERN.test(description));
-  const isAmbiguous =
-    columns.amount === null ||
-    negativeRows.length === 0 ||
-    countReceipts(negativeRows) > countReceipts(positiveRows) ||
-    (positiveRows.length > 2 * negativeRows.length && countReceipts(positiveRows) === 0);
-  return { isReversed: false, isAmbiguous };
+  const isColumnOrderUnconfirmed = columns.amount === null && balanceScore === 0;
+  return {
+    isReversed,
+    isAmbiguous: countScore < 0 || balanceScore < 0 || isColumnOrderUnconfirmed,
+  };
 }

@@ -1,11 +1,12 @@
 import { parseBankAmountCents } from "../bank-amounts";
 import { type DateOrder, isBankDate, parseBankDate } from "../bank-dates";
 import type { BankRow, SkipReason, SkippedRow } from "../bank-statement";
-import { findCheckNumber, normalizeText } from "../bank-text";
+import { findCheckNumber, normalizeText, parseCheckNumber } from "../bank-text";
 import { type ColumnRole, getColumnRole } from "./column-names";
 import type { CsvRecord } from "./csv-records";
 import type { CsvTable, TableRecord } from "./csv-table";
 import type { Columns } from "./detect-columns";
+import { inferSignsFromBalance } from "./infer-signs-from-balance";
 import { getCell, readAmounts } from "./read-amounts";
 
 export interface CsvRow extends BankRow {
@@ -13,10 +14,14 @@ export interface CsvRow extends BankRow {
 }
 
 const MAX_SKIPPED_TEXT_LENGTH = 200;
+const MAX_UNLABELED_CHECK_NUMBER_LENGTH = 5;
 const NOT_POSTED_PATTERN =
   /^(pending|processing|authori[sz]|uncleared|scheduled|declined|denied|failed|cancel|void|reverted)/i;
 const BALANCE_LINE_PATTERN =
-  /^((beginning|opening|starting|ending|closing|previous|daily|available) (ledger )?balance|balance (as of|brought|carried|forward|[bc]\/f)|(balance|(grand |sub)?totals?( debits| credits| deposits| withdrawals)?):?$)/i;
+  /^((beginning|opening|starting|ending|closing|previous|daily|available) (ledger )?balance|balance (brought |carried )?(forward|[bc]\/f)|balance|(anfangs|end)saldo)( (as (of|at)|on|for)\b|[^a-z]*$)/i;
+const TOTAL_LINE_PATTERN = /^(grand |sub)?totals?( debits| credits| deposits| withdrawals)?:?$/i;
+/** A whole cell that marks a pending row, in whichever column. */
+const PENDING_CELL_PATTERN = /^(pending|(umsatz )?vorgemerkt)$/i;
 
 export function findColumnIndexes(table: CsvTable, roles: (ColumnRole | null)[]): number[] {
   return table.columnNames.flatMap((name, index) =>
@@ -40,8 +45,13 @@ function findSkipReason(record: TableRecord, columns: Columns, statusIndexes: nu
   const statusTexts = [columns.date, ...statusIndexes].map((index) => getCell(cells, index));
   const description = getCell(cells, columns.description);
   if (statusTexts.some((status) => NOT_POSTED_PATTERN.test(status))) return "notPosted";
-  if (/^pending( ?[-:]|$)/i.test(description)) return "notPosted";
-  if (BALANCE_LINE_PATTERN.test(description)) return "summary";
+  if (record.isInPendingSection || /^pending ?[-:]/i.test(description)) return "notPosted";
+  if (cells.some((cell, index) => index !== columns.balance && PENDING_CELL_PATTERN.test(cell))) {
+    return "notPosted";
+  }
+  if (BALANCE_LINE_PATTERN.test(description) || TOTAL_LINE_PATTERN.test(description)) {
+    return "summary";
+  }
   if (isBankDate(getCell(cells, columns.date))) return null;
 
   const isLabeled = cells.some((cell) => /^(grand |sub)?totals?\b|^sum\b|balance\b/i.test(cell));
@@ -56,6 +66,20 @@ function hasAmountInOtherColumn(cells: string[], columns: Columns): boolean {
   );
 }
 
+/** A row that says only "Check" has its number in a memo, or in a reference or type column. */
+function findUnlabeledCheckNumber(
+  cells: string[],
+  texts: string[],
+  usedIndexes: (number | null)[],
+) {
+  if (!texts.some((text) => /^(substitute |paid )?che(ck|que)( paid)?$/i.test(text))) return null;
+  const numbers = cells
+    .filter((_, index) => !usedIndexes.includes(index))
+    .map(parseCheckNumber)
+    .filter((number) => number !== null && number.length <= MAX_UNLABELED_CHECK_NUMBER_LENGTH);
+  return numbers.length === 1 ? (numbers[0] ?? null) : null;
+}
+
 /** Turns each of `records` into either a row or a skipped row. */
 export function readCsvRows(
   table: CsvTable,
@@ -66,11 +90,19 @@ export function readCsvRows(
   const memoIndexes = findColumnIndexes(table, ["description", "payee", "memo"]).filter(
     (index) => index !== columns.description,
   );
+  const usedIndexes = [
+    columns.amount,
+    columns.debit,
+    columns.credit,
+    columns.balance,
+    ...findColumnIndexes(table, ["account", "amount", "debit", "credit", "balance"]),
+  ];
   const skipReasons = records.map((record) => findSkipReason(record, columns, statusIndexes));
-  const amounts = readAmounts(
+  const writtenAmounts = readAmounts(
     records.map(({ cells }, index) => (skipReasons[index] ? [] : cells)),
     columns,
   );
+  const amounts = inferSignsFromBalance(records, columns, writtenAmounts) ?? writtenAmounts;
 
   const rows: CsvRow[] = [];
   const skippedRows = table.preambleRecords.map((record) =>
@@ -86,14 +118,17 @@ export function readCsvRows(
       skippedRows.push(toSkippedRow(record, isElsewhere ? "otherColumn" : reason));
       return;
     }
-    const memos = memoIndexes.map((memoIndex) => getCell(cells, memoIndex)).filter(Boolean);
-    const description = getCell(cells, columns.description) || (memos[0] ?? "");
+    const [description = "", ...memos] = [columns.description, ...memoIndexes]
+      .map((textIndex) => getCell(cells, textIndex))
+      .filter((text) => !/^(no description)?$/i.test(text));
     rows.push({
       date,
       amountCents: amount,
       description,
       memo: memos.join(" "),
-      checkNumber: findCheckNumber(getCell(cells, columns.checkNumber), description),
+      checkNumber:
+        findCheckNumber(getCell(cells, columns.checkNumber), description) ??
+        findUnlabeledCheckNumber(cells, [description, ...memos], usedIndexes),
       balanceCents: parseBankAmountCents(getCell(cells, columns.balance)),
     });
   });

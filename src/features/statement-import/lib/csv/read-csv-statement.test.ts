@@ -114,9 +114,10 @@ describe("rows that are left out", () => {
       HEADER,
       "03/13/2026,TOTAL WINE,-4.00",
       "03/14/2026,NEW BALANCE,-5.00",
+      "03/15/2026,Daily balance fee,-6.00",
     ]);
 
-    expect(amounts).toEqual([-400, -500]);
+    expect(amounts).toEqual([-400, -500, -600]);
   });
 });
 
@@ -159,6 +160,26 @@ test("takes check numbers from their column or from the description", () => {
   ]);
 
   expect(checkNumbers).toEqual(["1187", "558", null]);
+});
+
+test("takes an unlabeled number as the check number only on a row that says Check", () => {
+  const { checkNumbers } = readBankFile([
+    `${HEADER},Reference No.`,
+    "03/13/2026,CHECK,-20,1187",
+    "03/14/2026,Shop,-20,4410",
+  ]);
+
+  expect(checkNumbers).toEqual(["1187", null]);
+});
+
+test("reads both of two exclusive columns whose names each suggest debits, and asks", () => {
+  const result = readBankFile([
+    "Date,Payee,Charges,Payments",
+    "03/13/2026,A,4.00,",
+    "03/14/2026,B,,9.00",
+  ]);
+
+  expect([result.amounts, result.questions]).toEqual([[-400, 900], ["columns"]]);
 });
 
 describe("questions", () => {

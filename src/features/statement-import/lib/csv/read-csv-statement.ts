@@ -11,9 +11,22 @@ import { getCell } from "./read-amounts";
 import { findColumnIndexes, readCsvRows } from "./read-csv-rows";
 import { hasBalanceMismatch, listVerifiedBalances } from "./running-balance";
 
+/** False for the other party's account, which card rows omit, and for a purchase's own currency. */
+function isOwnAccountColumn({ columnNames, sampleRows }: CsvTable, index: number): boolean {
+  const isOriginalCurrency =
+    /currency/i.test(getCell(columnNames, index)) &&
+    /original|foreign|local/i.test(getCell(columnNames, index - 1));
+  const isOtherPartyAccount =
+    /payee|counter ?party|partner|beneficiary/i.test(getCell(columnNames, index - 1)) &&
+    sampleRows.some((cells) => getCell(cells, index) === "");
+  return !isOriginalCurrency && !isOtherPartyAccount;
+}
+
 /** A record that names no account, or whose cells are unreliable, belongs to every account. */
 function splitAccounts(table: CsvTable) {
-  const accountIndexes = findColumnIndexes(table, ["account"]);
+  const accountIndexes = findColumnIndexes(table, ["account"]).filter((index) =>
+    isOwnAccountColumn(table, index),
+  );
   function getAccountName({ cells, accountTitle, isAligned }: TableRecord): string {
     if (!isAligned || !cells.some(isBankDate)) return "";
     const parts = [accountTitle, ...accountIndexes.map((index) => getCell(cells, index))];

@@ -41,6 +41,7 @@ test.each([
 test.each([
   ["-12.500", -1250],
   ["-12,5", -1250],
+  ["-12,500", -1250],
   ["+0000012.5000", 1250],
 ])("reads the amount %s", (text, cents) => {
   expect(readTransactions(`<DTPOSTED>20260302<TRNAMT>${text}`).amounts).toEqual([cents]);
@@ -70,6 +71,15 @@ test("signs unsigned amounts by their type, and asks", () => {
   const { amounts, questions } = readTransactions(
     "<TRNTYPE>DEBIT<DTPOSTED>20260302<TRNAMT>4.00",
     "<TRNTYPE>CREDIT<DTPOSTED>20260302<TRNAMT>5.00",
+  );
+
+  expect([amounts, questions]).toEqual([[-400, 500], ["isSignReversed"]]);
+});
+
+test("proposes reversed signs when every amount contradicts its type, and asks", () => {
+  const { amounts, questions } = readTransactions(
+    "<TRNTYPE>DEBIT<DTPOSTED>20260302<TRNAMT>4.00",
+    "<TRNTYPE>CREDIT<DTPOSTED>20260302<TRNAMT>-5.00",
   );
 
   expect([amounts, questions]).toEqual([[-400, 500], ["isSignReversed"]]);

@@ -20,7 +20,7 @@ function readDate(fields: OfxFields, tagName: string) {
 
 /** OFX has no thousands separator, so "12.500" is 12.50. */
 function readAmountCents(fields: OfxFields, tagName: string) {
-  return parseBankAmountCents((fields.get(tagName) ?? "").replace(/(\.\d\d)0$/, "$1"));
+  return parseBankAmountCents((fields.get(tagName) ?? "").replace(/([.,]\d\d)0$/, "$1"));
 }
 
 /** NAME has at most 32 characters, and MEMO often has the whole text. */
@@ -63,6 +63,22 @@ function hasUnsignedDebits(transactions: OfxTransaction[]): boolean {
   );
 }
 
+/** Some card issuers write purchases as positive amounts and payments as negative ones. */
+function hasReversedSigns(transactions: OfxTransaction[]): boolean {
+  const agreements = transactions.map(
+    ({ fields }) =>
+      (parseDirection(fields.get("TRNTYPE") ?? "") ?? 0) * (readAmountCents(fields, "TRNAMT") ?? 0),
+  );
+  const hasPositiveAmount = transactions.some(
+    ({ fields }) => (readAmountCents(fields, "TRNAMT") ?? 0) > 0,
+  );
+  return (
+    hasPositiveAmount &&
+    agreements.some((value) => value < 0) &&
+    !agreements.some((value) => value > 0)
+  );
+}
+
 function readLedgerBalance({ ledgerBalance }: OfxStatement): DatedBalance[] {
   const date = readDate(ledgerBalance, "DTASOF");
   const balanceCents = readAmountCents(ledgerBalance, "BALAMT");
@@ -73,10 +89,12 @@ export function readOfxStatement(accounts: OfxAccount[], answers: Answers): Stat
   const firstActiveIndex = accounts.findIndex((account) =>
     account.statements.some(({ transactions }) => transactions.length > 0),
   );
-  const { accountIndex = Math.max(0, firstActiveIndex), isSignReversed = false } = answers;
+  const accountIndex = answers.accountIndex ?? Math.max(0, firstActiveIndex);
   const statements = accounts[accountIndex]?.statements ?? [];
   const transactions = statements.flatMap((statement) => statement.transactions);
   const isUnsigned = hasUnsignedDebits(transactions);
+  const isReversalProposed = !isUnsigned && hasReversedSigns(transactions);
+  const isSignReversed = answers.isSignReversed ?? isReversalProposed;
 
   const rows: BankRow[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -107,7 +125,7 @@ export function readOfxStatement(accounts: OfxAccount[], answers: Answers): Stat
       accountIndex: accounts.length > 1,
       columns: false,
       dateOrder: false,
-      isSignReversed: isUnsigned && rows.length > 0,
+      isSignReversed: (isUnsigned || isReversalProposed) && rows.length > 0,
     },
   };
 }
