@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { chooseBankFile } from "../bank-file";
-import { chooseOption, openPreview, pressButton, test } from "../preview";
+import { chooseOption, fillField, openPreview, pressButton, test } from "../preview";
 import { completeSetup, enterTransaction } from "../steps";
 
 test("a bank file corrects one entry, adds another and supplies the balance", async ({ page }) => {
@@ -39,4 +39,25 @@ test("a bank file corrects one entry, adds another and supplies the balance", as
   await expect(page.getByText(/Reconcile has this balance/)).toBeVisible();
   await pressButton(page, "Done");
   await expect(page.getByText("Balanced")).toBeVisible();
+});
+
+test("the file's balance replaces the figure typed in Reconcile", async ({ page }) => {
+  await openPreview(page, "none");
+  await completeSetup(page);
+  await pressButton(page, /^Reconciliation:/);
+  await fillField(page, "Statement balance", "900");
+  await pressButton(page, /^Compare with a bank file/);
+  await chooseBankFile(page, "checking.csv", [
+    "Date,Description,Amount,Balance",
+    "03/13/2026,POS CORNER PHARMACY,-45.10,954.90",
+    "01/14/2027,PENSION FUND,250.00,1204.90",
+  ]);
+  await pressButton(page, "Compare with my records");
+
+  await pressButton(page, "Use as the statement balance");
+  await pressButton(page, "Use balance");
+  await expect(page.getByText(/Reconcile has this balance/)).toBeVisible();
+  await pressButton(page, "Done");
+
+  await expect(page.getByRole("textbox", { name: "Statement balance" })).toHaveValue("954.90");
 });

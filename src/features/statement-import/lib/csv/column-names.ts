@@ -18,7 +18,7 @@ const ROLE_PATTERNS = [
   ["description", /desc|^narrati|libell|omschrijving|concepto|verwendungszweck|beschreibung/],
   [
     "payee",
-    /payee|merchant(name)?$|^name$|^counterparty(name)?$|^vendor|empfa?nger|begue?nstigt|^naam/,
+    /payee|merchant(name)?$|^name$|^(counterparty|partner)(name)?$|^vendor|empfa?nger|begue?nstigt|^naam/,
   ],
   ["memo", /memo|detail|particulars|^notes?$|^text$|remarks|^reference$|^(trans)?actions?$/],
   [

@@ -62,15 +62,21 @@ function detectNamedColumns(numericColumns: ColumnProfile[]): AmountColumns | nu
   return { debit: debit ?? otherColumn, credit: credit ?? otherColumn, balance, isAmbiguous: true };
 }
 
+/** Counts the rows that have an amount in `column` and none in `otherColumn`. */
+function countExclusiveRows(column: ColumnProfile, otherColumn: ColumnProfile): number {
+  return column.amounts.filter((cents, index) => cents && !otherColumn.amounts[index]).length;
+}
+
 /** Finds two columns of which nearly every row fills exactly one. */
 function findSplitColumns(candidates: ColumnProfile[]) {
   return listOrderedPairs(candidates).find(({ first, second }) => {
-    const exclusiveCount = countWhere(
-      first.amounts.map((cents, index) => Boolean(cents) !== Boolean(second.amounts[index])),
-      Boolean,
+    const firstOnlyCount = countExclusiveRows(first, second);
+    const secondOnlyCount = countExclusiveRows(second, first);
+    return (
+      firstOnlyCount > 0 &&
+      secondOnlyCount > 0 &&
+      firstOnlyCount + secondOnlyCount >= 0.8 * first.amounts.length
     );
-    const isFilled = countNonZero(first) > 0 && countNonZero(second) > 0;
-    return isFilled && exclusiveCount >= 0.8 * first.amounts.length;
   });
 }
 

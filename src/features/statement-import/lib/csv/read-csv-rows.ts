@@ -18,7 +18,7 @@ const MAX_UNLABELED_CHECK_NUMBER_LENGTH = 5;
 const NOT_POSTED_PATTERN =
   /^(pending|processing|authori[sz]|uncleared|scheduled|declined|denied|failed|cancel|void|reverted)/i;
 const BALANCE_LINE_PATTERN =
-  /^((beginning|opening|starting|ending|closing|previous|daily|available) (ledger )?balance|balance (brought |carried )?(forward|[bc]\/f)|balance|(anfangs|end)saldo)( (as (of|at)|on|for)\b|[^a-z]*$)/i;
+  /^((beginning|opening|starting|ending|closing|previous|daily|available) (ledger )?balance|balance (brought |carried )?(forward|[bc]\/f)|balance|(anfangs|end)?saldo( anterior| inicial| final)?|(ancien|nouveau) solde)( (as (of|at)|on|for)\b|[^a-z]*$)/i;
 const TOTAL_LINE_PATTERN = /^(grand |sub)?totals?( debits| credits| deposits| withdrawals)?:?$/i;
 /** A whole cell that marks a pending row, in whichever column. */
 const PENDING_CELL_PATTERN = /^(pending|(umsatz )?vorgemerkt)$/i;

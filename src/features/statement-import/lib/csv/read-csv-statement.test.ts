@@ -182,6 +182,18 @@ test("reads both of two exclusive columns whose names each suggest debits, and a
   expect([result.amounts, result.questions]).toEqual([[-400, 900], ["columns"]]);
 });
 
+test("does not take a sparse price column beside a signed amount for a credit column", () => {
+  const { amounts } = readBankFile([
+    "2026-03-13,A,,12.00",
+    "2026-03-14,B,,-8.00",
+    "2026-03-15,C,,600.00",
+    "2026-03-16,D,,3.00",
+    "2026-03-17,E,2.50,-25.00",
+  ]);
+
+  expect(amounts).toEqual([1200, -800, 60_000, 300, -2500]);
+});
+
 describe("questions", () => {
   const AMBIGUOUS_DATES = [HEADER, "03/02/2026,Shop,-4.00"];
   const UNSIGNED = [HEADER, "03/13/2026,Shop,4.00"];
