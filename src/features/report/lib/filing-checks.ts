@@ -122,7 +122,10 @@ function checkVisits({ visitDates, summary: { period }, today }: FilingSource): 
       const dayCount = countDaysBetween(firstDate, lastDate) + 1;
       return !visitedMonths.has(month) && lastDate < today && dayCount >= MIN_MONTH_DAY_COUNT;
     })
-    .map((month) => ({ label: formatMonth(month), route: { pathname: "/edit/visit" } }));
+    .map((month) => ({
+      label: formatMonth(month),
+      route: { pathname: "/edit/visit", params: { month } },
+    }));
   return { kind: "visit", title: `${formatCount(items.length, "month")} with no visit`, items };
 }
 

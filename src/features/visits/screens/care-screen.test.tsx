@@ -107,3 +107,11 @@ test("deleting a visit asks first", async () => {
 
   expect(screen.getByText("No visits yet")).toBeOnTheScreen();
 });
+
+test("a visit for a named month starts without today's date", async () => {
+  await renderApp(context.services, "/edit/visit?month=2026-02");
+
+  await press("Date: Choose");
+
+  expect(screen.getByLabelText("Picker value")).toHaveDisplayValue("2026-02-01");
+});

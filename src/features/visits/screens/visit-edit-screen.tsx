@@ -1,3 +1,5 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { ChoiceField } from "@/components/form/choice-field";
 import { FieldPair } from "@/components/form/field-pair";
 import { SuggestingTextField } from "@/components/form/suggesting-text-field";
@@ -10,16 +12,25 @@ import { RecordEditorFrame } from "@/features/records/components/record-editor-f
 import { type EditorSession, RecordLoader } from "@/features/records/components/record-loader";
 import { useRecordEditor } from "@/features/records/hooks/use-record-editor";
 import { CONTACT_METHOD_LABELS } from "@/features/records/lib/care-labels";
+import type { CalendarDate } from "@/lib/dates";
+import { createDateSchema } from "@/lib/field-schemas";
 import { useStoreQuery } from "@/services/store-queries";
 
 import { VISIT_DEFINITION } from "../lib/visit-definition";
 import type { VisitFormValues } from "../lib/visit-schema";
 import { listLocations } from "../repositories/visit-list-repository";
 
+/** The first day of the month that the `month` parameter names, for a visit that is entered late. */
+function useMonthStartParam(): CalendarDate | undefined {
+  const { month } = useLocalSearchParams<{ month?: string }>();
+  return createDateSchema().safeParse(`${month}-01`).data;
+}
+
 function VisitForm({ session }: { session: EditorSession<VisitFormValues> }) {
   const editor = useRecordEditor(session);
   const { control } = editor.form;
   const { data: locations = [] } = useStoreQuery(["locations"], listLocations);
+  const monthStart = useMonthStartParam();
 
   return (
     <RecordEditorFrame editor={editor}>
@@ -30,7 +41,12 @@ function VisitForm({ session }: { session: EditorSession<VisitFormValues> }) {
         options={toOptions(CONTACT_METHOD_LABELS)}
       />
       <FieldPair>
-        <RecordDateField control={control} name="date" period={session.period} />
+        <RecordDateField
+          control={control}
+          name="date"
+          period={session.period}
+          initialDate={monthStart}
+        />
         <TimeField control={control} name="time" label="Time" />
       </FieldPair>
       <SuggestingTextField
@@ -65,5 +81,13 @@ function VisitForm({ session }: { session: EditorSession<VisitFormValues> }) {
 }
 
 export function VisitEditScreen() {
-  return <RecordLoader definition={VISIT_DEFINITION} Form={VisitForm} />;
+  // Today is not in that month, so the date starts empty.
+  const prefilledValues = useMonthStartParam() ? { date: "" } : {};
+  return (
+    <RecordLoader
+      definition={VISIT_DEFINITION}
+      prefilledValues={prefilledValues}
+      Form={VisitForm}
+    />
+  );
 }
