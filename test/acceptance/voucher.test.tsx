@@ -28,6 +28,8 @@ describe("acceptance check 3: a disbursement needs a voucher", () => {
     await press("Take photo");
     await press("Save disbursement");
 
-    expect(screen.getByRole("button", { name: /^Corner Pharmacy, Jun 15 · Medical, \$175\.50/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: /^Corner Pharmacy, Jun 15 · Medical, \$175\.50/ }),
+    ).toBeOnTheScreen();
   });
 });

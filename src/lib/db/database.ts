@@ -13,8 +13,6 @@ export type Session = SqliteRemoteDatabase;
  * from inside a task deadlocks.
  */
 export interface Database {
-  /** True when this opening created the tables. */
-  isNew: boolean;
   read<Result>(task: (session: Session) => Promise<Result>): Promise<Result>;
   /** Runs `task` in one SQL transaction, which rolls back if `task` rejects. */
   write<Result>(task: (session: Session) => Promise<Result>): Promise<Result>;
@@ -37,10 +35,9 @@ function createSession(connection: SqlConnection): Session {
 
 /** Configures and migrates `connection`, and closes it if that fails. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  let initialVersion: number;
   try {
     await connection.execute("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
-    initialVersion = await migrateDatabase(connection);
+    await migrateDatabase(connection);
   } catch (error) {
     await connection.close();
     throw error;
@@ -49,7 +46,6 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   const session = createSession(connection);
   const enqueueTask = createTaskQueue();
   return {
-    isNew: initialVersion === 0,
     read: (task) => enqueueTask(() => task(session)),
     write: (task) => enqueueTask(() => runInTransaction(connection, () => task(session))),
     writeSnapshot: (path) => enqueueTask(() => connection.writeSnapshot(path)),

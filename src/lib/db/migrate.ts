@@ -6,8 +6,7 @@ import { type SqlConnection, runInTransaction } from "./sql-connection";
 /** Append only: `user_version` is the number of entries that a database has applied. */
 const MIGRATIONS = [INITIAL_MIGRATION];
 
-/** Applies the pending migrations and returns the version found, which is 0 for a new database. */
-export async function migrateDatabase(connection: SqlConnection): Promise<number> {
+export async function migrateDatabase(connection: SqlConnection): Promise<void> {
   const [row] = await connection.query("PRAGMA user_version", []);
   const initialVersion = Number(row?.[0]);
   if (initialVersion > MIGRATIONS.length) {
@@ -20,5 +19,4 @@ export async function migrateDatabase(connection: SqlConnection): Promise<number
       connection.execute(`${migration}; PRAGMA user_version = ${index + 1}`),
     );
   }
-  return initialVersion;
 }

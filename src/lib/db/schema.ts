@@ -157,7 +157,8 @@ export const drafts = sqliteTable("drafts", {
   id: text().primaryKey(),
   periodId: text(),
   label: text().notNull(),
-  pathname: text().notNull(),
+  /** The route, with its parameters, that reopens the form. */
+  href: text().notNull(),
   formValues: text({ mode: "json" }).$type<Record<string, unknown>>().notNull(),
   updatedAt: text().notNull(),
 });

@@ -57,7 +57,7 @@ describe("createBackup", () => {
   test("omits a draft's text and photos", async () => {
     const { store, periodId } = await createTestContext();
     const formValues = { notes: "Unsaved remark", photos: [await createPhoto(store)] };
-    await saveDraft(store, { id: "d", periodId, label: "visit", pathname: "/", formValues });
+    await saveDraft(store, { id: "d", periodId, label: "visit", href: "/", formValues });
 
     const entries = unzipSync(await createBackupBytes(store));
 

@@ -26,14 +26,13 @@ export function DraftNotice() {
     if (isConfirmed) await deletion.run(id);
   }
 
-  const href = { pathname: draft.pathname, params: { id: draft.id } } as Href;
   return (
     <>
       <Notice
         icon="create"
         message={`You have an unsaved ${draft.label} from last time.`}
         actions={[
-          { label: "Continue", onPress: () => router.navigate(href) },
+          { label: "Continue", onPress: () => router.navigate(draft.href as Href) },
           { label: "Discard draft", onPress: () => void confirmAndDiscard(draft) },
         ]}
       />

@@ -5,7 +5,7 @@ import { createDraftWriter } from "./draft-writer";
 
 async function createWriter() {
   const { store, periodId } = await createTestContext();
-  const identity = { id: "draft", periodId, label: "visit", pathname: "/edit/visit" };
+  const identity = { id: "draft", periodId, label: "visit", href: "/edit/visit" };
   return { store, writer: createDraftWriter(store, identity, () => ({ notes: "Lunch" })) };
 }
 

@@ -7,7 +7,7 @@ import { deleteDraft, getFormPhotos, saveDraft } from "../repositories/draft-rep
 
 const WRITE_DELAY_MS = 500;
 
-export interface DraftIdentity<Values> extends Pick<Draft, "id" | "periodId" | "pathname"> {
+export interface DraftIdentity<Values> extends Pick<Draft, "id" | "periodId" | "href"> {
   /** The noun in "You have an unsaved visit". A function derives it from the form's values. */
   label: string | ((values: Values) => string);
 }

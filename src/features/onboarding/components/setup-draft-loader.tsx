@@ -39,6 +39,6 @@ export function SetupDraftLoader({ step, Form }: SetupDraftLoaderProps) {
       </Screen>
     );
   }
-  const draftIdentity = { id: step, periodId: null, label: "setup", pathname: `/${step}` };
+  const draftIdentity = { id: step, periodId: null, label: "setup", href: `/${step}` };
   return <Form draftIdentity={draftIdentity} draftValues={query.data} />;
 }

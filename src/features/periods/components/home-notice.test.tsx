@@ -61,7 +61,7 @@ test("a closed period shows one notice, and reopens after a confirmation", async
 
 test("a draft replaces the period's notice", async () => {
   const { store, periodId } = context;
-  await saveDraft(store, { id: "draft", periodId, label: "visit", pathname: "/", formValues: {} });
+  await saveDraft(store, { id: "draft", periodId, label: "visit", href: "/", formValues: {} });
 
   await renderApp(context.services, "/money");
 

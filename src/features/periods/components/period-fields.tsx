@@ -5,6 +5,7 @@ import { DateField } from "@/components/form/date-field";
 import { FieldPair } from "@/components/form/field-pair";
 import { useSettings } from "@/features/preferences/hooks/use-settings";
 import type { CalendarDate } from "@/lib/dates";
+import { formatAmount } from "@/lib/money";
 
 import type { PeriodFormValues } from "../lib/period-schema";
 import { suggestEndDate } from "../lib/period-suggestions";
@@ -13,9 +14,14 @@ interface PeriodFieldsProps {
   form: UseFormReturn<PeriodFormValues>;
   /** False keeps the end date as it is when the start date changes. */
   shouldSuggestEndDate?: boolean;
+  previousEndingBalanceCents?: number;
 }
 
-export function PeriodFields({ form, shouldSuggestEndDate = true }: PeriodFieldsProps) {
+export function PeriodFields({
+  form,
+  shouldSuggestEndDate = true,
+  previousEndingBalanceCents,
+}: PeriodFieldsProps) {
   const { control } = form;
   const { currency } = useSettings();
   const [startDate, endDate] = useWatch({ control, name: ["startDate", "endDate"] });
@@ -49,7 +55,11 @@ export function PeriodFields({ form, shouldSuggestEndDate = true }: PeriodFields
         control={control}
         name="beginningBalance"
         label="Beginning balance"
-        hint="The money in all of the ward’s accounts when the period begins. Enter 0 if you handle no money."
+        hint={
+          previousEndingBalanceCents === undefined
+            ? "The money in all of the ward’s accounts when the period begins. Enter 0 if you handle no money."
+            : `The previous period ended with ${formatAmount(previousEndingBalanceCents, currency)}.`
+        }
         currency={currency}
       />
     </>

@@ -8,7 +8,7 @@ import { type PeriodFormValues, toPeriodFormValues } from "../lib/period-schema"
 import { suggestNextPeriod } from "../lib/period-suggestions";
 import { selectPeriod } from "./period-guards";
 import { selectOtherPeriods, selectRecordDates } from "./period-repository";
-import { selectPeriodSummary } from "./period-summary-repository";
+import { selectPeriodSummary, selectPreviousPeriodSummary } from "./period-summary-repository";
 
 export interface PeriodEditorState {
   /** Null for a new period. */
@@ -16,6 +16,8 @@ export interface PeriodEditorState {
   values: PeriodFormValues;
   otherPeriods: Period[];
   recordDates: CalendarDate[];
+  /** Undefined for the first period. */
+  previousEndingBalanceCents: number | undefined;
 }
 
 export function getPeriodEditorState(store: Store, periodId: string): Promise<PeriodEditorState> {
@@ -26,6 +28,8 @@ export function getPeriodEditorState(store: Store, periodId: string): Promise<Pe
       values: toPeriodFormValues(period),
       otherPeriods: await selectOtherPeriods(session, periodId),
       recordDates: await selectRecordDates(session, periodId),
+      previousEndingBalanceCents: (await selectPreviousPeriodSummary(session, period))
+        ?.endingBalanceCents,
     };
   });
 }
@@ -38,6 +42,12 @@ export function getNextPeriodEditorState(store: Store): Promise<PeriodEditorStat
     if (!latestPeriod) throw new Error("getNextPeriodEditorState requires a row in periods.");
     const { endingBalanceCents } = await selectPeriodSummary(session, latestPeriod);
     const values = suggestNextPeriod(latestPeriod.endDate, endingBalanceCents);
-    return { period: null, values, otherPeriods, recordDates: [] };
+    return {
+      period: null,
+      values,
+      otherPeriods,
+      recordDates: [],
+      previousEndingBalanceCents: endingBalanceCents,
+    };
   });
 }

@@ -149,7 +149,7 @@ describe("deletePeriod", () => {
     const { store, periodId } = context;
     const photo = await createPhoto(store);
     const formValues = { photos: [photo] };
-    await saveDraft(store, { id: "draft", periodId, label: "visit", pathname: "/", formValues });
+    await saveDraft(store, { id: "draft", periodId, label: "visit", href: "/", formValues });
 
     await deletePeriod(store, periodId);
 

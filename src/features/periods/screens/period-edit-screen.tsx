@@ -3,7 +3,6 @@ import { Stack, router, useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";
 
 import { FormScreen } from "@/components/form/form-screen";
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { closeScreen } from "@/components/navigation/close-screen";
 import { Screen } from "@/components/navigation/screen";
@@ -12,11 +11,13 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { QueryState } from "@/components/ui/query-state";
 import { showToast } from "@/components/ui/toast";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
 import { useStore } from "@/services/services-context";
 
 import { ClosedPeriodNotice } from "../components/closed-period-notice";
 import { PeriodFields } from "../components/period-fields";
 import { ReminderRow } from "../components/reminder-row";
+import { useSelectedPeriod } from "../hooks/use-selected-period";
 import { createPeriodSchema } from "../lib/period-schema";
 import {
   type PeriodEditorState,
@@ -36,12 +37,21 @@ function PeriodForm({ state }: { state: PeriodEditorState }) {
     },
     eventName: "period_saved",
   });
-  const leaveScreen = useDiscardGuard(hasChanges);
+  const selectedPeriodId = useSelectedPeriod().period.id;
+  const draftIdentity = period
+    ? {
+        id: `period-${period.id}`,
+        periodId: period.id,
+        label: "change to a period",
+        href: `/edit/period?id=${period.id}`,
+      }
+    : { id: "next-period", periodId: selectedPeriodId, label: "new period", href: "/edit/period" };
+  const leaveScreen = useDraftGuard(form, draftIdentity, hasChanges);
   const dueDate = useWatch({ control: form.control, name: "dueDate" });
   const isReadOnly = period?.status === "closed";
 
-  function closeEditor() {
-    leaveScreen(period ? closeScreen : () => router.dismissAll());
+  async function closeEditor() {
+    await leaveScreen(period ? closeScreen : () => router.dismissAll());
     showToast(period ? "Period saved" : "New period started");
   }
 
@@ -66,7 +76,11 @@ function PeriodForm({ state }: { state: PeriodEditorState }) {
           over. If that period has a reminder, this one gets it too.
         </AppText>
       )}
-      <PeriodFields form={form} shouldSuggestEndDate={!period} />
+      <PeriodFields
+        form={form}
+        shouldSuggestEndDate={!period}
+        previousEndingBalanceCents={state.previousEndingBalanceCents}
+      />
       {period && !isReadOnly && (
         <Card>
           <ReminderRow period={{ ...period, dueDate }} hasDivider={false} />

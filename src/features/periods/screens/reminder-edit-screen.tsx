@@ -6,7 +6,6 @@ import { FieldPair } from "@/components/form/field-pair";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
 import { TimeField } from "@/components/form/time-field";
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
@@ -15,6 +14,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryState } from "@/components/ui/query-state";
 import { showToast } from "@/components/ui/toast";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
 import { reminderSchema, toReminderFormValues } from "@/features/reminders/lib/reminder-schema";
 import { type ReminderStatus, formatFireAt } from "@/features/reminders/lib/reminder-status";
 import { formatDate, formatDateRange } from "@/lib/dates";
@@ -41,15 +41,24 @@ function ReminderForm({ period }: { period: Period }) {
   // Compared on each render, because `savedValues` changes while the screen stays open.
   const hasChanges =
     Number(daysBefore) !== Number(savedValues.daysBefore) || time !== savedValues.time;
-  const leaveScreen = useDiscardGuard(hasChanges);
+  const leaveScreen = useDraftGuard(
+    form,
+    {
+      id: `reminder-${period.id}`,
+      periodId: period.id,
+      label: "reminder",
+      href: `/edit/reminder?periodId=${period.id}`,
+    },
+    hasChanges,
+  );
   const deletion = useStoreMutation(deleteReminder);
   const isReadOnly = period.status === "closed";
   const hasReminder = period.reminderDaysBefore !== null;
 
-  function handleSaved(status: ReminderStatus) {
+  async function handleSaved(status: ReminderStatus) {
     // The screen stays open to say why nothing is scheduled.
     if (status.kind !== "scheduled") return;
-    leaveScreen();
+    await leaveScreen();
     showToast(`Reminder set for ${formatFireAt(status.fireAt)}`);
   }
 
@@ -60,7 +69,7 @@ function ReminderForm({ period }: { period: Period }) {
 
   async function turnOffReminder() {
     if (!(await deletion.run(period.id)).isSuccess) return;
-    leaveScreen();
+    await leaveScreen();
     showToast("Reminder turned off");
   }
 

@@ -1,10 +1,10 @@
 import { Redirect } from "expo-router";
 
 import { FormScreen } from "@/components/form/form-screen";
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
 import { formatAmountInput } from "@/lib/money";
 import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
@@ -35,7 +35,16 @@ function AccountsForm({ data }: { data: ReconciliationData }) {
     savedValues: getInitialValues(data),
     save: (store, values) => saveStatement(store, period.id, values),
   });
-  const leaveScreen = useDiscardGuard(hasChanges);
+  const leaveScreen = useDraftGuard(
+    form,
+    {
+      id: `accounts-${period.id}`,
+      periodId: period.id,
+      label: "list of accounts",
+      href: "/reconcile/accounts",
+    },
+    hasChanges,
+  );
   const removal = useStoreMutation((store) =>
     saveStatement(store, period.id, {
       accounts: [],
@@ -51,7 +60,7 @@ function AccountsForm({ data }: { data: ReconciliationData }) {
       confirmLabel: "Remove accounts",
       isDestructive: true,
     });
-    if (isConfirmed && (await removal.run()).isSuccess) leaveScreen();
+    if (isConfirmed && (await removal.run()).isSuccess) await leaveScreen();
   }
 
   return (

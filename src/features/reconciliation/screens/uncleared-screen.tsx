@@ -1,11 +1,11 @@
 import { Redirect } from "expo-router";
 import { useController } from "react-hook-form";
 
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorNotice } from "@/components/ui/error-notice";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
 
 import { DifferenceCard } from "../components/difference-card";
 import { ListScreen } from "../components/list-screen";
@@ -18,17 +18,30 @@ import { saveStatement } from "../repositories/statement-repository";
 
 function UnclearedForm({ data }: { data: ReconciliationData }) {
   const { period } = data.summary;
+  // Recent entries are the likeliest to be uncleared, after those that were uncleared before.
+  const entries = [...data.earlierTransactions, ...[...data.transactions].reverse()];
   const { form, hasChanges, isSaving, saveError, submit } = useSchemaForm({
     schema: createStatementSchema(period).pick({ unclearedIds: true }),
     // Sorted here and in toggleEntry, so that equal sets compare as unchanged.
     savedValues: { unclearedIds: [...data.statement.unclearedIds].sort() },
-    save: (store, values) => saveStatement(store, period.id, values),
+    // A restored draft can name an entry that has since been deleted.
+    save: (store, { unclearedIds }) =>
+      saveStatement(store, period.id, {
+        unclearedIds: unclearedIds.filter((id) => entries.some((entry) => entry.id === id)),
+      }),
   });
-  const leaveScreen = useDiscardGuard(hasChanges);
+  const leaveScreen = useDraftGuard(
+    form,
+    {
+      id: `uncleared-${period.id}`,
+      periodId: period.id,
+      label: "list of uncleared entries",
+      href: "/reconcile/uncleared",
+    },
+    hasChanges,
+  );
   const { field } = useController({ control: form.control, name: "unclearedIds" });
   const checkedIds = new Set(field.value);
-  // Recent entries are the likeliest to be uncleared, after those that were uncleared before.
-  const entries = [...data.earlierTransactions, ...[...data.transactions].reverse()];
   const checkedEntries = entries.filter(({ id }) => checkedIds.has(id));
 
   function toggleEntry(id: string) {

@@ -28,7 +28,7 @@ export function useRecordEditor<Values extends FieldValues>(session: EditorSessi
   const noun = useWatch({ control: form.control, compute: definition.getNoun });
   const { writeDraft, discardDraft } = useDraft(
     form,
-    { id, periodId: period.id, label: definition.getNoun, pathname: definition.pathname },
+    { id, periodId: period.id, label: definition.getNoun, href: `${definition.pathname}?id=${id}` },
     hasChanges,
   );
   const isImportingPhotos = useIsImportingPhotos();

@@ -31,7 +31,7 @@ function PlansForm({ period, draft }: { period: Period; draft: Draft | undefined
   });
   const { discardDraft } = useDraft(
     form,
-    { id: period.id, periodId: period.id, label: "summary", pathname: "/edit/plans" },
+    { id: period.id, periodId: period.id, label: "summary", href: `/edit/plans?id=${period.id}` },
     hasChanges,
   );
   const leaveScreen = useDiscardGuard(hasChanges, discardDraft);

@@ -1,19 +1,25 @@
 import { Stack } from "expo-router";
 
 import { FormScreen } from "@/components/form/form-screen";
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
+import { useSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
 import { WardFields } from "@/features/ward/components/ward-fields";
 import { useWardForm } from "@/features/ward/hooks/use-ward-form";
 
 export function WardEditScreen() {
   const { form, submit, hasChanges, isSaving, saveError } = useWardForm();
-  const leaveScreen = useDiscardGuard(hasChanges);
+  const periodId = useSelectedPeriod().period.id;
+  const leaveScreen = useDraftGuard(
+    form,
+    { id: "ward", periodId, label: "change to the ward’s details", href: "/settings/ward" },
+    hasChanges,
+  );
 
-  function handleSaved() {
-    leaveScreen();
+  async function handleSaved() {
+    await leaveScreen();
     showToast("Ward details saved");
   }
 

@@ -45,7 +45,7 @@ describe("start-up cleanup", () => {
     const { services, store, periodId } = await createTestContext();
     const photo = await createPhoto(store);
     const formValues = { photos: [photo] };
-    await saveDraft(store, { id: "d", periodId, label: "visit", pathname: "/", formValues });
+    await saveDraft(store, { id: "d", periodId, label: "visit", href: "/", formValues });
 
     await launchStore(services);
 

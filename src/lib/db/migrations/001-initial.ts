@@ -153,7 +153,7 @@ CREATE TABLE drafts (
   id TEXT PRIMARY KEY,
   period_id TEXT REFERENCES periods (id) ON DELETE CASCADE,
   label TEXT NOT NULL,
-  pathname TEXT NOT NULL,
+  href TEXT NOT NULL,
   form_values TEXT NOT NULL,
   updated_at TEXT NOT NULL
 ) STRICT;
