@@ -2,23 +2,10 @@ import type { ConditionFormValues } from "@/features/conditions/lib/condition-sc
 import { saveConditionEntry } from "@/features/conditions/repositories/condition-repository";
 import type { DecisionFormValues } from "@/features/decisions/lib/decision-schema";
 import { saveDecision } from "@/features/decisions/repositories/decision-repository";
-import type { RecordDefinition, RecordInput } from "@/features/records/lib/record-types";
 import type { VisitFormValues } from "@/features/visits/lib/visit-schema";
 import { saveVisit } from "@/features/visits/repositories/visit-repository";
 
-import type { TestContext } from "./records";
-
-type PeriodContext = Pick<TestContext, "store" | "periodId">;
-
-async function addRecord<Values>(
-  { store, periodId }: PeriodContext,
-  saveRecord: RecordDefinition<Values>["saveRecord"],
-  values: Values,
-): Promise<RecordInput<Values>> {
-  const input = { id: store.createId(), periodId, values };
-  await saveRecord(store, input);
-  return input;
-}
+import { type PeriodContext, addRecord } from "./records";
 
 /** Saves an in-person visit and returns the input of saveVisit. */
 export function addVisit(context: PeriodContext, values: Partial<VisitFormValues> = {}) {

@@ -3,6 +3,7 @@ import { createPeriod } from "@/features/periods/repositories/period-repository"
 import type { PhotoValue } from "@/features/photos/lib/photo-schema";
 import { importPhoto } from "@/features/photos/repositories/photo-files";
 import { acceptDisclaimer } from "@/features/preferences/repositories/settings-repository";
+import type { RecordDefinition, RecordInput } from "@/features/records/lib/record-types";
 import { openStore } from "@/features/startup/lib/open-store";
 import type { TransactionFormValues } from "@/features/transactions/lib/transaction-schema";
 import { saveTransaction } from "@/features/transactions/repositories/transaction-repository";
@@ -57,17 +58,22 @@ export async function createPhoto(store: Store): Promise<PhotoValue> {
   return importPhoto(store, uri);
 }
 
-type PeriodContext = Pick<TestContext, "store" | "periodId">;
+export type PeriodContext = Pick<TestContext, "store" | "periodId">;
 
-async function addTransaction({ store, periodId }: PeriodContext, values: TransactionFormValues) {
+/** Saves a new record and returns the input of `saveRecord`. */
+export async function addRecord<Values>(
+  { store, periodId }: PeriodContext,
+  saveRecord: RecordDefinition<Values>["saveRecord"],
+  values: Values,
+): Promise<RecordInput<Values>> {
   const input = { id: store.createId(), periodId, values };
-  await saveTransaction(store, input);
+  await saveRecord(store, input);
   return input;
 }
 
 /** Saves a receipt, by default of 250.00, and returns the input of saveTransaction. */
 export function addReceipt(context: PeriodContext, values: Partial<TransactionFormValues> = {}) {
-  return addTransaction(context, {
+  return addRecord<TransactionFormValues>(context, saveTransaction, {
     type: "receipt",
     amount: "250.00",
     party: "Pension fund",
@@ -85,7 +91,7 @@ export async function addDisbursement(
   context: PeriodContext,
   values: Partial<TransactionFormValues> = {},
 ) {
-  return addTransaction(context, {
+  return addRecord<TransactionFormValues>(context, saveTransaction, {
     type: "disbursement",
     amount: "175.50",
     party: "Corner Pharmacy",

@@ -4,9 +4,9 @@ import {
   type Comparison,
   compareStatement,
 } from "@/features/statement-import/lib/matching/compare-statement";
-import { getSignedCents } from "@/features/statement-import/lib/matching/match-items";
 import { type DateRange, addCalendarDays, isDateInRange } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
+import { getSignedCents } from "@/lib/money";
 
 import { createRandom } from "@dev/sample/random";
 

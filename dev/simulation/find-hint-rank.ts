@@ -1,7 +1,7 @@
 import { findHints } from "@/features/reconciliation/lib/find-hints";
-import { getSignedCents } from "@/features/statement-import/lib/matching/match-items";
 import { isDateInRange } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
+import { sumSignedCents } from "@/lib/money";
 
 import { PERIOD, type Payment } from "./generate-year";
 import type { Fault } from "./inject-fault";
@@ -11,8 +11,7 @@ const VISIBLE_HINT_COUNT = 3;
 /** Counts the entries that the guardian opens, reading the visible hints from the top. */
 export function findHintRank(payments: Payment[], fault: Fault): number | null {
   const isInPeriod = ({ date }: Transaction) => isDateInRange(date, PERIOD);
-  const sumCents = (entries: Transaction[]) =>
-    entries.filter(isInPeriod).reduce((total, entry) => total + getSignedCents(entry), 0);
+  const sumCents = (entries: Transaction[]) => sumSignedCents(entries.filter(isInPeriod));
   const hints = findHints({
     differenceCents: sumCents(payments.map(({ entry }) => entry)) - sumCents(fault.entries),
     transactions: fault.entries.filter(isInPeriod),

@@ -38,6 +38,10 @@ export function toCalendarMonth(date: CalendarDate): CalendarMonth {
   return date.slice(0, 7);
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(toLocalDate(date), dayCount));
 }
@@ -90,6 +94,11 @@ export function formatMonth(month: CalendarMonth): string {
 /** "2:30 PM" */
 export function formatTime(time: ClockTime): string {
   return lightFormat(toLocalDate(TIME_REFERENCE_DATE, time), "h:mm a");
+}
+
+/** "Nov 27, 2026 at 2:30 PM", in the phone's time zone. */
+export function formatDateTime(instant: Date): string {
+  return `${formatDate(toCalendarDate(instant))} at ${formatTime(toClockTime(instant))}`;
 }
 
 /** "Jan 1 – Dec 31, 2026", with both years when they differ. */

@@ -68,3 +68,17 @@ export function formatAmountInput(cents: number): string {
 export function sumAmountCents(entries: readonly { amountCents: number }[]): number {
   return entries.reduce((totalCents, entry) => totalCents + entry.amountCents, 0);
 }
+
+export interface TransactionAmount {
+  type: "receipt" | "disbursement";
+  amountCents: number;
+}
+
+/** Positive for a receipt, negative for a disbursement. */
+export function getSignedCents({ type, amountCents }: TransactionAmount): number {
+  return type === "receipt" ? amountCents : -amountCents;
+}
+
+export function sumSignedCents(entries: readonly TransactionAmount[]): number {
+  return entries.reduce((totalCents, entry) => totalCents + getSignedCents(entry), 0);
+}

@@ -1,13 +1,8 @@
-import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
+import { useAppStateEffect } from "./use-app-state-effect";
 
 /** Calls `listener` each time the app returns to the foreground. */
 export function useForegroundEffect(listener: () => void): void {
-  const notifyListener = useEffectEvent(listener);
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") notifyListener();
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateEffect((state) => {
+    if (state === "active") listener();
+  });
 }

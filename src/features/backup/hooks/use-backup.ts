@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { useStoreMutation } from "@/services/store-queries";
+import { useAppStateEffect } from "@/services/use-app-state-effect";
 
 import { type Backup, createBackup, shareBackup } from "../repositories/backup-repository";
 import { useProgress } from "./use-progress";
@@ -14,15 +14,15 @@ export function useBackup() {
   // The share sheet cannot open from the background, and must not interrupt another screen.
   const hasUserLeftRef = useRef(false);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", () => {
+  useAppStateEffect(() => {
+    hasUserLeftRef.current = true;
+  });
+  useEffect(
+    () => () => {
       hasUserLeftRef.current = true;
-    });
-    return () => {
-      hasUserLeftRef.current = true;
-      subscription.remove();
-    };
-  }, []);
+    },
+    [],
+  );
 
   async function createAndShare() {
     hasUserLeftRef.current = false;

@@ -1,4 +1,4 @@
-import { formatDate, formatTime, toCalendarDate, toClockTime } from "@/lib/dates";
+import { formatDateTime } from "@/lib/dates";
 
 /** "12 MB", "4.2 GB": rounded up, in the decimal units that phones show. */
 export function formatByteCount(byteCount: number): string {
@@ -8,8 +8,7 @@ export function formatByteCount(byteCount: number): string {
 
 /** "Nov 27, 2026 at 2:30 PM", in the phone's time zone. */
 export function formatTimestamp(timestamp: string): string {
-  const instant = new Date(timestamp);
-  return `${formatDate(toCalendarDate(instant))} at ${formatTime(toClockTime(instant))}`;
+  return formatDateTime(new Date(timestamp));
 }
 
 export function formatMissingPhotos(photoCount: number): string {

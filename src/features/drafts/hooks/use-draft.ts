@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { AppState } from "react-native";
 
 import { useQueryClient } from "@tanstack/react-query";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { useStore } from "@/services/services-context";
+import { useAppStateEffect } from "@/services/use-app-state-effect";
 
 import { type DraftIdentity, createDraftWriter } from "../lib/draft-writer";
 
@@ -23,7 +23,7 @@ export function useDraft<Values extends FieldValues>(
   const refreshNotice = () => queryClient.invalidateQueries({ queryKey: LATEST_DRAFT_QUERY_KEY });
   const discardDraft = () => writer.discard().then(refreshNotice);
 
-  const handleAppStateChange = useEffectEvent(() => {
+  useAppStateEffect(() => {
     if (hasChanges) void writer.write();
   });
   // A form that unmounts with changes and no discard did so through a crash, so its draft must remain.
@@ -36,10 +36,8 @@ export function useDraft<Values extends FieldValues>(
       formState: { values: true },
       callback: writer.scheduleWrite,
     });
-    const subscription = AppState.addEventListener("change", handleAppStateChange);
     return () => {
       unsubscribe();
-      subscription.remove();
       handleUnmount();
     };
   }, [form, writer]);

@@ -2,6 +2,7 @@ import {
   type CalendarDate,
   addCalendarDays,
   addCalendarMonths,
+  getDayOfMonth,
   toCalendarMonth,
 } from "@/lib/dates";
 import { formatAmountInput } from "@/lib/money";
@@ -12,7 +13,7 @@ import type { PeriodFormValues } from "./period-schema";
 export function suggestEndDate(startDate: CalendarDate): CalendarDate {
   // Counted from the month's first day, because adding a year to February 28 or 29 can lose a day.
   const firstDay = addCalendarMonths(`${toCalendarMonth(startDate)}-01`, 12);
-  const daysIntoMonth = Number(startDate.slice(8)) - 1;
+  const daysIntoMonth = getDayOfMonth(startDate) - 1;
   return addCalendarDays(firstDay, daysIntoMonth - 1);
 }
 

@@ -1,3 +1,5 @@
+import { type TransactionAmount, sumSignedCents } from "@/lib/money";
+
 export interface Balances {
   beginningBalanceCents: number;
   receiptCents: number;
@@ -22,14 +24,10 @@ export function computeReconciliation(balances: Balances): Reconciliation {
   };
 }
 
-export interface StatementBreakdown {
-  accountCents: number;
-  unclearedReceiptCents: number;
-  unclearedDisbursementCents: number;
-}
-
-export function computeStatementBalanceCents(breakdown: StatementBreakdown): number {
-  return (
-    breakdown.accountCents - breakdown.unclearedDisbursementCents + breakdown.unclearedReceiptCents
-  );
+/** The accounts' total, less uncleared disbursements, plus uncleared receipts. */
+export function computeStatementBalanceCents(
+  accountCents: number,
+  unclearedEntries: readonly TransactionAmount[],
+): number {
+  return accountCents + sumSignedCents(unclearedEntries);
 }

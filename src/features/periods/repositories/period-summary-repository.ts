@@ -10,7 +10,6 @@ import {
   transactions,
   unclearedEntries,
 } from "@/lib/db/schema";
-import { sumAmountCents } from "@/lib/money";
 import type { Store } from "@/services/store";
 
 import {
@@ -50,13 +49,7 @@ async function selectStatementBalanceCents(session: Session, period: Period) {
     .from(unclearedEntries)
     .innerJoin(transactions, eq(transactions.id, unclearedEntries.transactionId))
     .where(eq(unclearedEntries.periodId, period.id));
-  return computeStatementBalanceCents({
-    accountCents: Number(accountTotal.cents),
-    unclearedReceiptCents: sumAmountCents(entries.filter(({ type }) => type === "receipt")),
-    unclearedDisbursementCents: sumAmountCents(
-      entries.filter(({ type }) => type === "disbursement"),
-    ),
-  });
+  return computeStatementBalanceCents(Number(accountTotal.cents), entries);
 }
 
 export async function selectPeriodSummary(

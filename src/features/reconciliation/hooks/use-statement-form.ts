@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { AppState, Keyboard } from "react-native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove } from "expo-router";
@@ -7,6 +7,7 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
+import { useAppStateEffect } from "@/services/use-app-state-effect";
 
 import { type TypedStatementValues, createStatementSchema } from "../lib/statement-schema";
 import type { ReconciliationData } from "../repositories/reconciliation-repository";
@@ -59,11 +60,7 @@ export function useStatementForm({ summary, statement }: ReconciliationData) {
 
   usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => void saveAndLeave(repeat));
 
-  const handleAppStateChange = useEffectEvent(() => void saveChanges());
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", handleAppStateChange);
-    return () => subscription.remove();
-  }, []);
+  useAppStateEffect(() => void saveChanges());
 
   return {
     control: form.control,

@@ -3,7 +3,6 @@ import {
   computeStatementBalanceCents,
 } from "@/features/periods/lib/reconciliation";
 import type { Transaction } from "@/lib/db/schema";
-import { sumAmountCents } from "@/lib/money";
 
 import type { ReconciliationData } from "../repositories/reconciliation-repository";
 
@@ -12,12 +11,7 @@ export function computeUnclearedDifferenceCents(
   { summary, breakdown }: ReconciliationData,
   uncleared: Transaction[],
 ): number {
-  const statementBalanceCents = computeStatementBalanceCents({
-    accountCents: breakdown.accounts.reduce((sum, account) => sum + account.balanceCents, 0),
-    unclearedReceiptCents: sumAmountCents(uncleared.filter(({ type }) => type === "receipt")),
-    unclearedDisbursementCents: sumAmountCents(
-      uncleared.filter(({ type }) => type === "disbursement"),
-    ),
-  });
+  const accountCents = breakdown.accounts.reduce((sum, account) => sum + account.balanceCents, 0);
+  const statementBalanceCents = computeStatementBalanceCents(accountCents, uncleared);
   return computeReconciliation({ ...summary, statementBalanceCents }).differenceCents ?? 0;
 }

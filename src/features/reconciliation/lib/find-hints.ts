@@ -6,6 +6,7 @@ import {
 import { compareByDate } from "@/features/transactions/lib/transaction-keys";
 import type { CalendarDate, DateRange } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
+import { type TransactionAmount, getSignedCents, sumSignedCents } from "@/lib/money";
 
 import { createPartyStatistics } from "./party-statistics";
 import { isDecimalShift, isDigitSwap } from "./typing-errors";
@@ -40,14 +41,11 @@ export type Hint =
   | { cause: "missingMonth"; missingMonths: MissingMonth[] }
   | { cause: "beginningBalance"; previousEndingBalanceCents: number };
 
-type Signed = Pick<Transaction, "type" | "amountCents">;
-
-function getSignedCents({ type, amountCents }: Signed): number {
-  return type === "receipt" ? amountCents : -amountCents;
-}
-
 /** The amount that `transaction` would need for the difference to become 0. */
-export function getCorrectedAmountCents(transaction: Signed, differenceCents: number): number {
+export function getCorrectedAmountCents(
+  transaction: TransactionAmount,
+  differenceCents: number,
+): number {
   return transaction.amountCents + getSignedCents({ ...transaction, amountCents: differenceCents });
 }
 
@@ -62,8 +60,7 @@ function findAfterStatementHints(input: HintInput, candidates: Transaction[]): H
   const { statementDate, differenceCents } = input;
   if (statementDate === null) return [];
   const entries = candidates.filter(({ date }) => date > statementDate);
-  const totalCents = entries.reduce((sum, entry) => sum + getSignedCents(entry), 0);
-  return totalCents === -differenceCents ? [{ cause: "afterStatement", entries }] : [];
+  return sumSignedCents(entries) === -differenceCents ? [{ cause: "afterStatement", entries }] : [];
 }
 
 function findDuplicateHints(equalEntries: Transaction[]): Hint[] {

@@ -1,11 +1,4 @@
-import {
-  addCalendarDays,
-  formatDate,
-  formatTime,
-  toCalendarDate,
-  toClockTime,
-  toLocalDate,
-} from "@/lib/dates";
+import { addCalendarDays, formatDateTime, toLocalDate } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
 import type { PermissionState } from "@/services/reminders";
 
@@ -34,5 +27,5 @@ export function getReminderStatus(
 
 /** "Feb 22, 2027 at 9:00 AM" */
 export function formatFireAt(fireAt: Date): string {
-  return `${formatDate(toCalendarDate(fireAt))} at ${formatTime(toClockTime(fireAt))}`;
+  return formatDateTime(fireAt);
 }

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 
 import { showToast } from "@/components/ui/toast";
 import { useStore } from "@/services/services-context";
+import { useAppStateEffect } from "@/services/use-app-state-effect";
 
 import { GenerationCancelledError } from "../lib/cancellation";
 import { type GeneratedReport, type PhotoProgress, generateReport } from "../lib/generate-report";
@@ -34,12 +34,9 @@ export function useReportGeneration(periodId: string, sharePdf: (path: string) =
   const hasLeftAppRef = useRef(false);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", () => {
-      hasLeftAppRef.current = true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateEffect(() => {
+    hasLeftAppRef.current = true;
+  });
 
   async function runGeneration(sections: WorksheetSections, signal: AbortSignal) {
     if (await offerReconciliation(store, periodId)) await queryClient.invalidateQueries();

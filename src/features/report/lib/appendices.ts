@@ -55,7 +55,7 @@ export function listAppendixPages(
     }));
   }
 
-  function paginate(layout: typeof VISIT_LAYOUT, captioned: AppendixPhoto[]): AppendixPage[] {
+  function paginatePhotos(layout: typeof VISIT_LAYOUT, captioned: AppendixPhoto[]): AppendixPage[] {
     const slotCount = layout.gridSize ** 2;
     return Array.from({ length: Math.ceil(captioned.length / slotCount) }, (_, index) => ({
       ...layout,
@@ -73,5 +73,8 @@ export function listAppendixPages(
     const amount = formatAsciiAmount(amountCents, worksheet.currency);
     return captionPhotos(id, `Voucher ${number}, ${formatNumericDate(date)}, ${amount}`);
   });
-  return [...paginate(VISIT_LAYOUT, visitPhotos), ...paginate(VOUCHER_LAYOUT, voucherPhotos)];
+  return [
+    ...paginatePhotos(VISIT_LAYOUT, visitPhotos),
+    ...paginatePhotos(VOUCHER_LAYOUT, voucherPhotos),
+  ];
 }

@@ -46,7 +46,7 @@ async function createContextWithoutChromium(): Promise<TestContext> {
   return context;
 }
 
-function generate({ store, periodId }: TestContext, options = {}) {
+function generateFullReport({ store, periodId }: TestContext, options = {}) {
   return generateReport(store, { periodId, sections: ALL_SECTIONS, ...options });
 }
 
@@ -78,7 +78,7 @@ describe.each([
     });
     await store.database.write((session) => session.update(wards).set({ name: "Mẫu Образец" }));
     const context = { services, store, periodId };
-    const { paths } = await generate(context, {
+    const { paths } = await generateFullReport(context, {
       sections: { ...ALL_SECTIONS, voucherPhotos: false },
     });
     pages = (await readVolumes(context, paths)).flat();
@@ -109,7 +109,7 @@ describe("the voucher appendix", () => {
     await addDisbursement(context, { photos });
     await addDisbursement(context, { date: "2026-01-09", amount: "3,950.00" });
 
-    const [pages] = await readVolumes(context, (await generate(context)).paths);
+    const [pages] = await readVolumes(context, (await generateFullReport(context)).paths);
 
     expect(pages?.slice(1)).toEqual([
       expect.stringContaining("Voucher B-1, 01/09/2026, $3,950.00 Private"),
@@ -126,7 +126,7 @@ describe("the voucher appendix", () => {
       session.update(wards).set({ caseNumber: "案1" }),
     );
 
-    const [pages] = await readVolumes(context, (await generate(context)).paths);
+    const [pages] = await readVolumes(context, (await generateFullReport(context)).paths);
 
     expect(pages?.[1]).toMatch(/^01\/01\/2026 to 12\/31\/2026 Voucher appendix .* 175\.50 EUR/);
   });
@@ -139,7 +139,7 @@ describe("the voucher appendix", () => {
     await context.store.files.remove(path);
     if (fault === "damaged") await context.store.files.writeBytes(path, Uint8Array.of(1, 2));
 
-    const { paths, missingPhotoCount } = await generate(context);
+    const { paths, missingPhotoCount } = await generateFullReport(context);
 
     expect(missingPhotoCount).toBe(1);
     expect((await readVolumes(context, paths))[0]?.[1]).toContain(
@@ -157,7 +157,7 @@ describe("the voucher appendix", () => {
       writeJpeg: ({ outputPath }) => files.writeBytes(outputPath, largeJpeg).then(() => JPEG_SIZE),
     };
 
-    const { paths } = await generate(context);
+    const { paths } = await generateFullReport(context);
 
     expect(paths.map((path) => path.split("/").at(-1))).toEqual([
       "worksheet-2026-01-01-to-2026-12-31-volume-1.pdf",
@@ -185,11 +185,11 @@ describe("the latest PDF", () => {
     await addDisbursement(context);
     await saveStatement(context.store, context.periodId, { balance: "824.50" });
     await markPeriodReconciled(context.store, context.periodId);
-    await generate(context);
+    await generateFullReport(context);
   });
 
   test("replaces the previous one", async () => {
-    const { paths } = await generate(context);
+    const { paths } = await generateFullReport(context);
 
     expect((await getReport())?.volumes).toMatchObject([{ path: paths[0] }]);
     expect(await listRunDirectories()).toHaveLength(1);
@@ -199,7 +199,7 @@ describe("the latest PDF", () => {
     const expectedReport = await getReport();
     context.store.pdfPrinter = { print: () => createBlankPdf(0) };
 
-    await expect(generate(context)).rejects.toThrow("printedPdf has no pages.");
+    await expect(generateFullReport(context)).rejects.toThrow("printedPdf has no pages.");
     expect(await getReport()).toEqual(expectedReport);
   });
 
@@ -207,7 +207,7 @@ describe("the latest PDF", () => {
     const expectedReport = await getReport();
     jest.spyOn(context.store.database, "write").mockRejectedValueOnce(new StorageFullError());
 
-    await expect(generate(context)).rejects.toThrow(StorageFullError);
+    await expect(generateFullReport(context)).rejects.toThrow(StorageFullError);
     expect(await getReport()).toEqual(expectedReport);
     expect(await listRunDirectories()).toHaveLength(1);
   });
@@ -217,9 +217,9 @@ describe("the latest PDF", () => {
     const controller = new AbortController();
     const onProgress = ({ addedCount = 0 }) => addedCount === count && controller.abort();
 
-    await expect(generate(context, { signal: controller.signal, onProgress })).rejects.toThrow(
-      GenerationCancelledError,
-    );
+    await expect(
+      generateFullReport(context, { signal: controller.signal, onProgress }),
+    ).rejects.toThrow(GenerationCancelledError);
     expect(await getReport()).toEqual(expectedReport);
     expect(await context.store.files.list("cache/wardbook/reports")).toEqual([]);
   });

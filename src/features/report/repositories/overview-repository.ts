@@ -17,19 +17,6 @@ export interface SectionCounts {
   voucherPhotoCount: number;
 }
 
-async function selectRecordCount(
-  session: Session,
-  table: typeof visits | typeof decisions | typeof conditionEntries,
-  periodId: string,
-): Promise<number> {
-  const row = await session
-    .select({ count: count() })
-    .from(table)
-    .where(eq(table.periodId, periodId))
-    .get();
-  return row?.count ?? 0;
-}
-
 async function selectPhotoCount(
   session: Session,
   owners: typeof visits | typeof transactions,
@@ -46,9 +33,9 @@ async function selectPhotoCount(
 
 export function getSectionCounts(store: Store, periodId: string): Promise<SectionCounts> {
   return store.database.read(async (session) => ({
-    visitCount: await selectRecordCount(session, visits, periodId),
-    decisionCount: await selectRecordCount(session, decisions, periodId),
-    conditionCount: await selectRecordCount(session, conditionEntries, periodId),
+    visitCount: await session.$count(visits, eq(visits.periodId, periodId)),
+    decisionCount: await session.$count(decisions, eq(decisions.periodId, periodId)),
+    conditionCount: await session.$count(conditionEntries, eq(conditionEntries.periodId, periodId)),
     visitPhotoCount: await selectPhotoCount(session, visits, periodId),
     voucherPhotoCount: await selectPhotoCount(session, transactions, periodId),
   }));

@@ -4,6 +4,7 @@ import {
   type DateRange,
   addCalendarDays,
   addCalendarMonths,
+  getDayOfMonth,
   isDateInRange,
   toCalendarMonth,
 } from "@/lib/dates";
@@ -26,10 +27,6 @@ export interface MissingMonth {
 const MIN_MONTH_COUNT = 4;
 /** Weekends, holidays and "second Wednesday" schedules move a payment by up to this many days. */
 const DAY_TOLERANCE = 6;
-
-function getDayOfMonth(date: CalendarDate): number {
-  return Number(date.slice(8));
-}
 
 /** Days from `usualDay` to `day`, wrapped so that day 31 is just before day 1. */
 function getDayOffset(day: number, usualDay: number): number {

@@ -1,6 +1,6 @@
 import { formatNumericDate } from "@/lib/dates";
 import type { Period, Transaction } from "@/lib/db/schema";
-import { formatAmount, sumAmountCents } from "@/lib/money";
+import { formatAmount, getSignedCents, sumAmountCents } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 
 import { type Worksheet, formatBanner } from "../worksheet";
@@ -84,7 +84,7 @@ function renderBreakdown({ summary, breakdown, schedules, currency }: Worksheet)
         reference && `No. ${reference}`,
       ]),
     ],
-    formatAmount(type === "receipt" ? amountCents : -amountCents, currency),
+    formatAmount(getSignedCents({ type, amountCents }), currency),
   ];
   const totalText = formatAmount(summary.statementBalanceCents, currency);
   return renderTable({

@@ -2,8 +2,9 @@ import { createPeriod } from "@/features/periods/repositories/period-repository"
 import { closePeriod } from "@/features/periods/repositories/period-status-repository";
 import { saveStatement } from "@/features/reconciliation/repositories/statement-repository";
 import { getWorksheetSource } from "@/features/report/repositories/worksheet-repository";
-import { conditionEntries, decisions, periods, visits, wards } from "@/lib/db/schema";
+import { periods, wards } from "@/lib/db/schema";
 
+import { addConditionEntry, addDecision, addVisit } from "@test/care-records";
 import { type TestContext, addDisbursement, addReceipt, createTestContext } from "@test/records";
 
 import { DEFAULT_SECTIONS } from "../worksheet";
@@ -22,42 +23,6 @@ async function renderText(context: TestContext, sections = DEFAULT_SECTIONS) {
     .replace(/\s+/g, " ");
 }
 
-function createRecordKeys({ store, periodId }: TestContext, date: string) {
-  return { id: store.createId(), periodId, date, updatedAt: "" };
-}
-
-function addVisit(context: TestContext, date: string, fields: Partial<typeof visits.$inferInsert>) {
-  const defaults = {
-    time: "14:30",
-    contactMethod: "inPerson",
-    notes: "Well.",
-    createdAt: "",
-  } as const;
-  return context.store.database.write((session) =>
-    session.insert(visits).values({ ...createRecordKeys(context, date), ...defaults, ...fields }),
-  );
-}
-
-function addDecision(context: TestContext, fields: Partial<typeof decisions.$inferInsert>) {
-  const defaults = {
-    category: "medical",
-    summary: "Surgery",
-    rationale: "Advised twice.",
-  } as const;
-  const row = { ...createRecordKeys(context, "2026-04-01"), ...defaults, ...fields };
-  return context.store.database.write((session) => session.insert(decisions).values(row));
-}
-
-function addCondition(
-  context: TestContext,
-  date: string,
-  fields: Partial<typeof conditionEntries.$inferInsert>,
-) {
-  const defaults = { area: "social", status: "stable", description: "Joins meals." } as const;
-  const row = { ...createRecordKeys(context, date), ...defaults, ...fields };
-  return context.store.database.write((session) => session.insert(conditionEntries).values(row));
-}
-
 test("escapes user text in every field", async () => {
   const text = '<img src="x">&';
   const context = await createTestContext();
@@ -65,9 +30,9 @@ test("escapes user text in every field", async () => {
   await addReceipt(context, fields);
   await addReceipt(context, fields);
   const { id } = await addDisbursement(context, fields);
-  await addVisit(context, "2026-02-01", { location: text, notes: text });
+  await addVisit(context, { date: "2026-02-01", location: text, notes: text });
   await addDecision(context, { summary: text, rationale: text, consulted: text });
-  await addCondition(context, "2026-02-01", { description: text });
+  await addConditionEntry(context, { date: "2026-02-01", description: text });
   await saveStatement(context.store, context.periodId, {
     accounts: [{ name: text, balance: "1" }],
     unclearedIds: [id],
@@ -213,10 +178,10 @@ describe("the banner", () => {
 describe("the care report", () => {
   test("counts contact methods apart and averages the timed in-person visits", async () => {
     const context = await createTestContext();
-    await addVisit(context, "2026-02-01", { durationMinutes: 45 });
-    await addVisit(context, "2026-03-01", {});
-    await addVisit(context, "2026-01-01", { durationMinutes: 90 });
-    await addVisit(context, "2026-04-01", { contactMethod: "phone", durationMinutes: 5 });
+    await addVisit(context, { date: "2026-02-01", durationMinutes: "45" });
+    await addVisit(context, { date: "2026-03-01" });
+    await addVisit(context, { date: "2026-01-01", durationMinutes: "90" });
+    await addVisit(context, { date: "2026-04-01", contactMethod: "phone", durationMinutes: "5" });
 
     expect(await renderText(context)).toContain(
       "In-person visits 3 Last in-person visit 03/01/2026 Average length of an in-person visit " +
@@ -226,10 +191,10 @@ describe("the care report", () => {
 
   test("gives the latest status of an area", async () => {
     const context = await createTestContext();
-    await addCondition(context, "2026-05-01", { status: "improved" });
-    await addCondition(context, "2026-02-01", { status: "declined" });
+    await addConditionEntry(context, { date: "2026-05-01", status: "improved" });
+    await addConditionEntry(context, { date: "2026-02-01", status: "declined" });
 
-    expect(await renderText(context)).toContain("Social Improved, 05/01/2026");
+    expect(await renderText(context)).toContain("Physical Improved, 05/01/2026");
   });
 
   test("lists decisions by category, with the rationale and who was consulted", async () => {
@@ -238,8 +203,8 @@ describe("the care report", () => {
     await addDecision(context, { consulted: "The surgeon" });
 
     expect(await renderText(context)).toContain(
-      "Medical 04/01/2026 Surgery Rationale: Advised twice. Consulted: The surgeon " +
-        "Legal 04/01/2026 Renewed the bond",
+      "Medical 03/12/2026 Approved cataract surgery Rationale: Reading had become difficult. " +
+        "Consulted: The surgeon Legal 03/12/2026 Renewed the bond",
     );
   });
 });

@@ -51,7 +51,7 @@ function findUsualCellCount(records: CsvRecord[]): number {
 }
 
 /** Excludes an account summary line, whose first date is in another column than the rows' dates. */
-function selectUsualLayout(records: CsvRecord[]): CsvRecord[] {
+function filterByUsualLayout(records: CsvRecord[]): CsvRecord[] {
   const groups = groupBy(records, ({ cells }) => cells.findIndex(isBankDate));
   return findMaxBy(groups.values(), (group) => group.length) ?? [];
 }
@@ -162,7 +162,7 @@ export function parseCsvTable(text: string): CsvTable {
   const alignedRecords = records
     .slice(0, SAMPLE_SIZE)
     .filter((record) => record.isAligned && isTransactionLike(record));
-  const alignedSample = header ? alignedRecords : selectUsualLayout(alignedRecords);
+  const alignedSample = header ? alignedRecords : filterByUsualLayout(alignedRecords);
   return {
     columnNames: Array.from({ length: columnCount }, (_, index) => header?.cells[index] ?? ""),
     preambleRecords: allRecords.slice(0, bodyIndex).filter(isTransactionLike),

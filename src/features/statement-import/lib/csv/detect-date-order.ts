@@ -58,14 +58,16 @@ export function detectDateOrder(columnValues: string[]): DateOrderDetection {
     ({ order, isSorted }) =>
       (order === "yearFirst" ? 0 : 4) + (isSorted ? 2 : 0) + (order === usualOrder ? 1 : 0),
   );
-  const hasRival = candidates.some(({ results }) => results.join() !== best?.results.join());
+  const hasConflictingReading = candidates.some(
+    ({ results }) => results.join() !== best?.results.join(),
+  );
   const hasMixedOrders = readings.some(({ results }) =>
     results.some((date, index) => date !== null && best?.results[index] === null),
   );
   const example = findExample(texts);
   return {
     order: best?.order ?? usualOrder,
-    isAmbiguous: example !== null && (hasRival || hasMixedOrders),
+    isAmbiguous: example !== null && (hasConflictingReading || hasMixedOrders),
     example,
   };
 }

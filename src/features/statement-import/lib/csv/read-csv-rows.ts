@@ -114,8 +114,8 @@ export function readCsvRows(
     const date = parseBankDate(getCell(cells, columns.date), dateOrder);
     if (typeof amount === "string" || date === null) {
       const reason = typeof amount === "string" ? amount : "invalidDate";
-      const isElsewhere = reason === "noAmount" && hasAmountInOtherColumn(cells, columns);
-      skippedRows.push(toSkippedRow(record, isElsewhere ? "otherColumn" : reason));
+      const isInOtherColumn = reason === "noAmount" && hasAmountInOtherColumn(cells, columns);
+      skippedRows.push(toSkippedRow(record, isInOtherColumn ? "otherColumn" : reason));
       return;
     }
     const [description = "", ...memos] = [columns.description, ...memoIndexes]

@@ -39,7 +39,7 @@ function splitAccounts(table: CsvTable) {
 
   return {
     names,
-    selectRecords(accountIndex: number) {
+    listRecords(accountIndex: number) {
       const keys = ["", names[accountIndex]?.toLowerCase()];
       return table.records.filter((_, index) => keys.includes(recordNames[index]?.toLowerCase()));
     },
@@ -58,7 +58,7 @@ export function readCsvStatement(table: CsvTable, answers: Answers): StatementRe
 
   const { rows: writtenRows, skippedRows } = readCsvRows(
     table,
-    accounts.selectRecords(accountIndex),
+    accounts.listRecords(accountIndex),
     { columns, dateOrder },
   );
   const detectedSign = detectSign(table, columns, writtenRows);

@@ -1,4 +1,5 @@
 import { groupBy } from "@/lib/group-by";
+import { capitalize } from "@/lib/text";
 
 import { BankFileError, MAX_ROW_COUNT } from "../bank-file-error";
 import { type OfxTag, scanOfxTags } from "./scan-ofx-tags";
@@ -29,7 +30,7 @@ const END_TAGS = [...TRANSACTION_TAGS, "BANKTRANLIST", "LEDGERBAL"].map((name) =
 
 function getAccountName({ fields }: OfxStatement): string {
   const type = fields.get("ACCTTYPE") ?? "Account";
-  const label = type.charAt(0).toUpperCase() + type.slice(1).toLowerCase();
+  const label = capitalize(type.toLowerCase());
   return `${label} ${fields.get("ACCTID") ?? ""}`.trim();
 }
 
