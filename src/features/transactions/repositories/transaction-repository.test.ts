@@ -8,6 +8,7 @@ import { periods, unclearedEntries } from "@/lib/db/schema";
 import { PeriodClosedError, UnclearedInClosedPeriodError } from "@/lib/errors";
 import { getPhotosDirectory } from "@/services/record-set";
 
+import { addNextPeriod } from "@test/periods";
 import { addDisbursement, addReceipt, createPhoto, createTestContext } from "@test/records";
 
 import { listCategories } from "./category-repository";
@@ -85,6 +86,18 @@ describe("saveTransaction", () => {
     await saveTransaction(store, { ...input, values: { ...input.values, amount: "250" } });
 
     expect((await getSummary()).period.status).toBe("reconciled");
+  });
+
+  test("marks a later period that lists the transaction as uncleared as changed", async () => {
+    const input = await addDisbursement(context);
+    const periodId = await addNextPeriod(context);
+    await store.database.write((session) =>
+      session.insert(unclearedEntries).values({ periodId, transactionId: input.id }),
+    );
+
+    await saveTransaction(store, { ...input, values: { ...input.values, party: "Hair salon" } });
+
+    expect((await getPeriodSummary(store, periodId)).period.revision).toBe(2);
   });
 
   test("deletes the file of a replaced voucher", async () => {

@@ -2,6 +2,7 @@ import { and, eq, ne } from "drizzle-orm";
 
 import {
   markAccountingChanged,
+  markPeriodChanged,
   selectWritablePeriod,
 } from "@/features/periods/repositories/period-guards";
 import { type PhotoValue, hasSamePhotos } from "@/features/photos/lib/photo-schema";
@@ -25,16 +26,20 @@ export function selectTransaction(session: Session, id: string): Promise<Transac
   return session.select().from(transactions).where(eq(transactions.id, id)).get();
 }
 
-/** A later period that lists `transaction` as uncleared has it in its statement balance. */
-async function markLaterStatementsChanged(session: Session, transaction: Transaction) {
-  const laterPeriods = await session
+/** The later periods that list `transaction` as uncleared, and so print it in their worksheet. */
+function selectListingPeriods(session: Session, transaction: Transaction) {
+  return session
     .select({ id: periods.id, status: periods.status })
     .from(unclearedEntries)
     .innerJoin(periods, eq(periods.id, unclearedEntries.periodId))
     .where(
       and(eq(unclearedEntries.transactionId, transaction.id), ne(periods.id, transaction.periodId)),
     );
-  for (const period of laterPeriods) {
+}
+
+/** For a change of amount or type, which also changes those periods' statement balances. */
+async function markLaterStatementsChanged(session: Session, transaction: Transaction) {
+  for (const period of await selectListingPeriods(session, transaction)) {
     if (period.status === "closed") throw new UnclearedInClosedPeriodError(transaction.id);
     await markAccountingChanged(session, period.id);
   }
@@ -59,6 +64,10 @@ export async function upsertTransaction(
     if (!hasChanges) return [];
     if (hasChangedFields(existing, { type: fields.type, amountCents: amount })) {
       await markLaterStatementsChanged(session, existing);
+    } else {
+      for (const laterPeriod of await selectListingPeriods(session, existing)) {
+        await markPeriodChanged(session, laterPeriod.id);
+      }
     }
     await session
       .update(transactions)
