@@ -7,10 +7,10 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import { formatDate } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
+import { getSignedCents } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 
 import type { BankRow } from "../lib/bank-statement";
-import { getSignedCents } from "../lib/matching/match-items";
 
 export interface FindingAction {
   label: string;

@@ -1,11 +1,11 @@
 import { Button } from "@/components/ui/button";
 import type { Transaction } from "@/lib/db/schema";
+import { getSignedCents } from "@/lib/money";
 
 import type { FindingActions } from "../hooks/use-finding-actions";
 import type { BankRow } from "../lib/bank-statement";
 import type { Comparison, Pair } from "../lib/matching/compare-statement";
 import { getEntryKey, getPairKey, listRejectionKeys } from "../lib/matching/comparison-keys";
-import { getSignedCents } from "../lib/matching/match-items";
 import { type FindingAction, FindingRow } from "./finding-row";
 import { type Section, createSection } from "./section-list";
 

@@ -12,7 +12,7 @@ const PERIOD = { startDate: "2026-01-01", endDate: "2026-12-31" };
 /** Each line is [date, payee, signed cents, check number]. A date without a year is in 2026. */
 type Line = [string, string, number, string?];
 
-function compare(
+function compareLines(
   entryLines: Line[],
   rowLines: Line[],
   { dateRange = PERIOD, dismissalKeys = [] } = {},
@@ -51,7 +51,7 @@ function compare(
 
 describe("faults reported against other finance apps", () => {
   test("matches the nearer of two equal rows, and reports the other", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [["03-02", "Aide", -15_000]],
       [
         ["03-09", "AIDE", -15_000],
@@ -63,13 +63,13 @@ describe("faults reported against other finance apps", () => {
   });
 
   test("only suggests an equal amount with another payee", () => {
-    const { lists } = compare([["03-03", "Barber", -2500]], [["03-08", "PHARMACY", -2500]]);
+    const { lists } = compareLines([["03-03", "Barber", -2500]], [["03-08", "PHARMACY", -2500]]);
 
     expect(lists).toEqual({ suggestions: ["03-03 03-08"] });
   });
 
   test("reports a cent's difference as one typing error", () => {
-    const { lists } = compare([["03-04", "Water", -4126]], [["03-04", "WATER", -4127]]);
+    const { lists } = compareLines([["03-04", "Water", -4126]], [["03-04", "WATER", -4127]]);
 
     expect(lists).toEqual({ amountDifferences: ["03-04 03-04"] });
   });
@@ -77,7 +77,7 @@ describe("faults reported against other finance apps", () => {
 
 describe("checks", () => {
   test("pair by number before date", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [
         ["03-02", "Aide", -10_000, "101"],
         ["03-03", "Aide", -10_000, "#0102"],
@@ -92,7 +92,7 @@ describe("checks", () => {
   });
 
   test("with different numbers do not pair", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [["03-02", "Aide", -10_000, "101"]],
       [["03-04", "CHECK", -10_000, "102"]],
     );
@@ -101,7 +101,7 @@ describe("checks", () => {
   });
 
   test("with one number and different amounts are an amount that differs", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [["03-02", "Aide", -10_000, "101"]],
       [["03-20", "CHECK", -13_750, "101"]],
     );
@@ -112,12 +112,14 @@ describe("checks", () => {
   test("get a longer window than cards", () => {
     const entry: Line = ["03-02", "Dentist", -9000];
 
-    expect(compare([entry], [["04-10", "DENTIST", -9000, "101"]]).lists.matches).toHaveLength(1);
-    expect(compare([entry], [["04-10", "DENTIST", -9000]]).lists.matches).toBeUndefined();
+    expect(compareLines([entry], [["04-10", "DENTIST", -9000, "101"]]).lists.matches).toHaveLength(
+      1,
+    );
+    expect(compareLines([entry], [["04-10", "DENTIST", -9000]]).lists.matches).toBeUndefined();
   });
 
   test("from the previous period are not reported as missing from the records", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [["2025-12-20", "Aide", -10_000, "101"]],
       [["01-05", "CHECK", -10_000, "101"]],
     );
@@ -127,7 +129,7 @@ describe("checks", () => {
 });
 
 test("prefers the payee to the nearer date", () => {
-  const { lists } = compare(
+  const { lists } = compareLines(
     [
       ["03-02", "Maple Court", -2500],
       ["03-05", "Maple Market", -2500],
@@ -143,7 +145,7 @@ test("prefers the payee to the nearer date", () => {
 
 test("finds the one missing week among equal payments that post four days late", () => {
   const dates = Array.from({ length: 10 }, (_, week) => addCalendarDays("2026-03-02", 7 * week));
-  const { lists } = compare(
+  const { lists } = compareLines(
     dates.filter((date) => date !== "2026-04-06").map((date) => [date, "Aide", -15_000]),
     dates.map((date) => [addCalendarDays(date, 4), "AIDE", -15_000]),
   );
@@ -157,7 +159,7 @@ test.each([
   ["the wrong type", 4510],
   ["a forgotten tip", -3875],
 ])("reports %s as an amount that differs", (_name, cents) => {
-  const { lists } = compare(
+  const { lists } = compareLines(
     [["03-02", "Corner Diner", cents]],
     [["03-03", "TST* CORNER DINER", -4510]],
   );
@@ -166,16 +168,20 @@ test.each([
 });
 
 test("does not pair similar amounts of different payees", () => {
-  const { lists } = compare([["03-03", "Barber", -2500]], [["03-03", "PHARMACY", -2600]]);
+  const { lists } = compareLines([["03-03", "Barber", -2500]], [["03-03", "PHARMACY", -2600]]);
 
   expect(lists).toEqual({ unmatchedEntries: ["03-03"], unmatchedRows: ["03-03"] });
 });
 
 test("does not report entries outside the file's dates or rows outside the period", () => {
   const dateRange = { startDate: "2026-12-01", endDate: "2027-01-31" };
-  const { lists, comparison } = compare([["03-02", "Aide", -100]], [["2027-01-05", "SHOP", -700]], {
-    dateRange,
-  });
+  const { lists, comparison } = compareLines(
+    [["03-02", "Aide", -100]],
+    [["2027-01-05", "SHOP", -700]],
+    {
+      dateRange,
+    },
+  );
 
   expect(lists).toEqual({});
   expect(comparison).toMatchObject({ outsideEntryCount: 1, outsideRowCount: 1 });
@@ -184,7 +190,7 @@ test("does not report entries outside the file's dates or rows outside the perio
 test("pairs 300 identical rows with 300 identical entries", () => {
   const lines = Array(300).fill(["03-02", "Shop", -100]);
 
-  expect(compare(lines, lines).comparison.matches).toHaveLength(300);
+  expect(compareLines(lines, lines).comparison.matches).toHaveLength(300);
 });
 
 describe("stored decisions", () => {
@@ -195,27 +201,29 @@ describe("stored decisions", () => {
     ["same", { matches: ["03-03 03-08"] }],
     ["different", { unmatchedEntries: ["03-03"], unmatchedRows: ["03-08"] }],
   ])("apply the verdict %s to a suggestion", (verdict, expectedLists) => {
-    const { comparison, entries, rows } = compare(ENTRIES, ROWS);
+    const { comparison, entries, rows } = compareLines(ENTRIES, ROWS);
     const dismissalKeys = [getPairKey(verdict, entries[0], comparison.getRowKey(rows[0]))];
 
-    expect(compare(ENTRIES, ROWS, { dismissalKeys }).lists).toEqual(expectedLists);
+    expect(compareLines(ENTRIES, ROWS, { dismissalKeys }).lists).toEqual(expectedLists);
   });
 
   test("dismiss only one of two identical rows", () => {
-    const { comparison, rows } = compare([], [...ROWS, ...ROWS]);
+    const { comparison, rows } = compareLines([], [...ROWS, ...ROWS]);
     const dismissalKeys = [comparison.getRowKey(rows[0])];
 
-    expect(compare([], [...ROWS, ...ROWS], { dismissalKeys }).lists).toEqual({
+    expect(compareLines([], [...ROWS, ...ROWS], { dismissalKeys }).lists).toEqual({
       dismissedRows: ["03-08"],
       unmatchedRows: ["03-08"],
     });
   });
 
   test("let an entry of another account pair with that account's file", () => {
-    const dismissalKeys = [getEntryKey(compare(ENTRIES, []).entries[0])];
+    const dismissalKeys = [getEntryKey(compareLines(ENTRIES, []).entries[0])];
 
-    expect(compare(ENTRIES, [], { dismissalKeys }).lists).toEqual({ dismissedEntries: ["03-03"] });
-    expect(compare(ENTRIES, ROWS, { dismissalKeys }).lists).toEqual({
+    expect(compareLines(ENTRIES, [], { dismissalKeys }).lists).toEqual({
+      dismissedEntries: ["03-03"],
+    });
+    expect(compareLines(ENTRIES, ROWS, { dismissalKeys }).lists).toEqual({
       suggestions: ["03-03 03-08"],
     });
   });
@@ -231,7 +239,7 @@ test("puts every entry and every row in exactly one list", () => {
   const lines = fc.array(line, { maxLength: 60, size: "max" });
 
   const property = fc.property(lines, lines, (entryLines, rowLines) => {
-    const { comparison } = compare(entryLines, rowLines);
+    const { comparison } = compareLines(entryLines, rowLines);
     const items = [
       ...comparison.matches,
       ...comparison.suggestions,
@@ -249,7 +257,7 @@ test("puts every entry and every row in exactly one list", () => {
 
 describe("evidence besides the posting date", () => {
   test("a purchase date in the bank's text decides between equal payments", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [["03-02", "Senior Ride", -2500]],
       [
         ["03-03", "PURCHASE AUTHORIZED ON 02/27 SENIOR RIDE", -2500],
@@ -261,7 +269,7 @@ describe("evidence besides the posting date", () => {
   });
 
   test("a gap in the check numbers identifies the unnumbered check that has not cleared", () => {
-    const { lists } = compare(
+    const { lists } = compareLines(
       [
         ["03-02", "Maple Court", -395_000, "101"],
         ["03-03", "Aide", -15_000],

@@ -1,5 +1,6 @@
 import type { Transaction } from "@/lib/db/schema";
 import { groupBy } from "@/lib/group-by";
+import { getSignedCents } from "@/lib/money";
 
 import { toDayNumber } from "../bank-dates";
 import type { BankRow, BankStatement } from "../bank-statement";
@@ -114,10 +115,6 @@ function markPossibleDuplicates(sortedEntries: EntryItem[]): void {
     }
     latestEntries.set(key, entry);
   }
-}
-
-export function getSignedCents({ type, amountCents }: Transaction): number {
-  return type === "receipt" ? amountCents : -amountCents;
 }
 
 /** Both lists are sorted by day. */
