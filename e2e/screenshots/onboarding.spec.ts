@@ -11,6 +11,7 @@ test("first run", async ({ page }) => {
   await fillField(page, "Ward’s name", "Sample Ward");
   await pickValue(page, "Date of birth (optional)", "1941-04-18");
   await fillField(page, "Your name", "Sample Guardian");
+  await page.getByText("Step 1 of 2").scrollIntoViewIfNeeded();
   await captureScreen(page, "ward-setup");
 
   await pressButton(page, "Continue");

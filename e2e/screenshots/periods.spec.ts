@@ -35,6 +35,7 @@ test("list, editor and notices", async ({ page }) => {
   await pickValue(page, "Report due date", "2028-03-01");
   await fillField(page, "Beginning balance", "18,000.00");
   await pressButton(page, "Start period");
+  await page.getByRole("button", { name: "Update balance" }).waitFor();
   await captureScreen(page, "home-balance-mismatch");
 
   await pressButton(page, /^Periods:/);

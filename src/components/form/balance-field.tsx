@@ -60,5 +60,10 @@ export function BalanceField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  sign: { alignItems: "center", justifyContent: "center", marginRight: -theme.spacing.sm },
+  sign: {
+    alignItems: "center",
+    justifyContent: "center",
+    marginRight: -theme.spacing.sm,
+    paddingHorizontal: theme.spacing.sm,
+  },
 }));

@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
-import { useAnnouncement } from "@/components/ui/use-announcement";
 
+import { useErrorAnnouncement } from "./use-error-announcement";
 import type { Field } from "./use-field";
 
 interface FieldFrameProps {
@@ -20,7 +20,7 @@ interface FieldFrameProps {
 /** A field's label above its control, and its error and hint below. */
 export function FieldFrame({ field, label, hint, isCentered = false, children }: FieldFrameProps) {
   const { errorMessage, isReadOnly, registerView } = field;
-  useAnnouncement(errorMessage);
+  useErrorAnnouncement(errorMessage);
 
   return (
     <View

@@ -7,13 +7,20 @@ import { Touchable } from "./touchable";
 /** The bottom padding that lets a list's last row scroll above the button. */
 export const ADD_BUTTON_CLEARANCE = 104;
 
-/** Shows only "Add", so that it covers little of the list; `label` is its accessible name. */
-export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
+interface AddButtonProps {
+  /** The accessible name. */
+  label: string;
+  /** Shows `label`. Otherwise the button shows only "Add", so that it covers little of the list. */
+  isExtended: boolean;
+  onPress: () => void;
+}
+
+export function AddButton({ label, isExtended, onPress }: AddButtonProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name="add" color="onPrimary" size={22} />
       <AppText variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
-        Add
+        {isExtended ? label : "Add"}
       </AppText>
     </Touchable>
   );

@@ -14,7 +14,9 @@ interface AmountRowProps {
 export function AmountRow({ label, amountText, isTotal = false }: AmountRowProps) {
   return (
     <View accessible style={[styles.row, isTotal && styles.total]}>
-      <AppText variant={isTotal ? "bodyStrong" : "body"}>{label}</AppText>
+      <AppText variant={isTotal ? "bodyStrong" : "body"} style={styles.label}>
+        {label}
+      </AppText>
       <AppText variant={isTotal ? "bodyStrong" : "bodyMedium"} isNumeric style={styles.amount}>
         {amountText}
       </AppText>
@@ -22,7 +24,7 @@ export function AmountRow({ label, amountText, isTotal = false }: AmountRowProps
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -36,5 +38,7 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
   },
+  // The label wraps first; the amount moves below it only when flexBasis does not fit.
+  label: { flexGrow: 1, flexBasis: 130 * runtime.fontScale },
   amount: { marginLeft: "auto" },
 }));

@@ -35,7 +35,12 @@ export function EmptyState({ icon, title, message, tone = "info", children }: Em
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { alignItems: "center", gap: theme.spacing.sm, paddingVertical: 40 },
+  container: {
+    alignItems: "center",
+    gap: theme.spacing.sm,
+    paddingTop: theme.spacing.xxl,
+    paddingBottom: theme.spacing.md,
+  },
   circle: (tone: Tone) => ({
     width: 80,
     height: 80,

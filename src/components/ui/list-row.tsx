@@ -3,11 +3,11 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
-import { joinMinusSigns } from "@/lib/money";
 import type { ColorName } from "@/styles/themes";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
+import { preventValueBreaks } from "./line-breaks";
 import { Touchable } from "./touchable";
 
 interface ListRowProps {
@@ -46,7 +46,7 @@ export function ListRow({
           </AppText>
           {detail ? (
             <AppText variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
-              {joinMinusSigns(detail)}
+              {preventValueBreaks(detail)}
             </AppText>
           ) : null}
         </View>

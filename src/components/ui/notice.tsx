@@ -2,11 +2,11 @@ import { View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
-import { joinMinusSigns } from "@/lib/money";
 import { TONE_COLORS, type Tone } from "@/styles/themes";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
+import { preventValueBreaks } from "./line-breaks";
 import { Touchable } from "./touchable";
 import { useAnnouncement } from "./use-announcement";
 
@@ -44,7 +44,7 @@ export function Notice({
     >
       <Icon name={icon} color={TONE_COLORS[tone].foreground} />
       <View style={styles.content}>
-        <AppText variant="secondary">{joinMinusSigns(message)}</AppText>
+        <AppText variant="secondary">{preventValueBreaks(message)}</AppText>
         <View style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable key={label} onPress={() => onPress()} style={styles.action}>
@@ -70,6 +70,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors[TONE_COLORS[tone].background],
   }),
   content: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.xl },
+  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.lg },
   action: { justifyContent: "center", flexShrink: 1 },
 }));

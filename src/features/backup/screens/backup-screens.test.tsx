@@ -110,6 +110,15 @@ describe("Restore", () => {
     expect(listFiles(services)).toEqual(["documents/records-1/wardbook.db"]);
   });
 
+  test("closes to Home when a link started the app", async () => {
+    const { services } = await createTestContext();
+    await renderApp(services, "/restore");
+
+    await press("Close");
+
+    expect(await screen.findByText("No visits yet")).toBeOnTheScreen();
+  });
+
   test("explains an incomplete file", async () => {
     const { services } = await createTestContext();
     const { name, bytes } = await createBackupDocument();

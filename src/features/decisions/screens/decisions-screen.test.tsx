@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from "react-native";
+
 import { screen } from "@testing-library/react-native";
 
 import { addDecision } from "@test/care-records";
@@ -37,4 +39,13 @@ test("the editor refuses a rationale that reaches 10 characters only with spaces
   await press("Save decision");
 
   expect(screen.getByText("Give your reasons in at least 10 characters")).toBeOnTheScreen();
+});
+
+test("a save with several field errors announces only the first", async () => {
+  await press("Add decision");
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await press("Save decision");
+
+  expect(announce.mock.calls).toEqual([["Choose a category"]]);
 });

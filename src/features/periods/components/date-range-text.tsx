@@ -26,7 +26,11 @@ export function DateRangeText({ range, trailing, ...textProps }: DateRangeTextPr
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  range: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.xs },
+const styles = StyleSheet.create((theme, runtime) => ({
+  range: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: theme.spacing.xs * runtime.fontScale,
+  },
   endDate: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: theme.spacing.xs },
 }));

@@ -5,7 +5,6 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/ui/add-button";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { IconName } from "@/components/ui/icon";
 import { QueryState, type QueryStatus } from "@/components/ui/query-state";
@@ -84,14 +83,14 @@ export function RecordList<Row extends { id: string }>({
             <EmptyState
               {...emptyState}
               message={canAdd ? emptyState.message : "This period is closed."}
-            >
-              {canAdd && <Button label={addLabel} icon="add" onPress={onAdd} />}
-            </EmptyState>
+            />
           )
         }
         ListFooterComponent={!pages.rows || pages.error ? <QueryState query={pages} /> : null}
       />
-      {canAdd && rows.length > 0 && <AddButton label={addLabel} onPress={onAdd} />}
+      {canAdd && pages.rows && (
+        <AddButton label={addLabel} isExtended={rows.length === 0} onPress={onAdd} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconTile } from "@/components/ui/icon-tile";
+import { preventValueBreaks } from "@/components/ui/line-breaks";
 import { Touchable } from "@/components/ui/touchable";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import { formatDate } from "@/lib/dates";
@@ -62,7 +63,8 @@ export function SearchResultRow({ result, terms }: SearchResultRowProps) {
           )}
         </View>
         <AppText variant="secondary" color="textMuted">
-          <Excerpt text={result.typeLabel} terms={terms} /> · {formatDate(result.date)}
+          <Excerpt text={result.typeLabel} terms={terms} /> ·{" "}
+          {preventValueBreaks(formatDate(result.date))}
         </AppText>
         {selectMatchingTexts(result.texts, terms).map((text, index) => (
           <AppText key={index} variant="secondary" color="textMuted" numberOfLines={3}>

@@ -110,9 +110,9 @@ export function ComparisonResults({ reading, onShowPreview }: ComparisonResultsP
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   summary: { flexDirection: "row", gap: theme.spacing.md, paddingVertical: theme.spacing.md },
   summaryText: { flex: 1, justifyContent: "center" },
-  buttons: { flexDirection: "row", gap: theme.spacing.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.md },
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * runtime.fontScale },
 }));

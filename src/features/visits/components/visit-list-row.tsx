@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 
 import { router } from "expo-router";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +14,7 @@ import { formatVisitTitle } from "../lib/visit-title";
 import type { VisitRow } from "../repositories/visit-list-repository";
 
 export function VisitListRow({ row }: { row: VisitRow }) {
+  const { fontScale } = useWindowDimensions();
   const title = formatVisitTitle(row);
   const firstLine = getFirstLine(row.notes);
   const hasPhotos = row.photoCount > 0;
@@ -23,7 +24,7 @@ export function VisitListRow({ row }: { row: VisitRow }) {
     <ListRow
       title={title}
       detail={firstLine}
-      maxLineCount={1}
+      maxLineCount={fontScale > 1.2 ? 2 : 1}
       accessibilityLabel={`${formatDateTileLabel(row.date)}, ${title}, ${firstLine}${photoText}`}
       leading={<DateTile date={row.date} />}
       trailing={
