@@ -41,7 +41,7 @@ test("scrolling 6,000 transactions keeps a bounded number of rows mounted", asyn
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(page.getByText(/^Nov \d+ ·/).first()).toBeAttached({ timeout: 100 });
+    await expect(page.getByText(/^Nov\s\d+ ·/).first()).toBeAttached({ timeout: 100 });
   }).toPass({ intervals: [50], timeout: 120_000 });
 
   expect(await rows.count()).toBeLessThan(80);

@@ -19,6 +19,7 @@ test("longest values", async ({ page }) => {
   await openPreview(page, "longest", "/care");
   await pressButton(page, "Search");
   await fillField(page, "Search records", "nguyen образец");
+  await page.getByRole("heading", { name: /results$/ }).waitFor();
   await captureScreen(page, "search-longest");
 });
 

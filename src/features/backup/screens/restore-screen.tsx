@@ -1,4 +1,4 @@
-import { Stack, useNavigation } from "expo-router";
+import { Stack, useCanGoBack } from "expo-router";
 
 import { MODAL_OPTIONS } from "@/components/navigation/stack-options";
 import { useWard } from "@/features/ward/hooks/use-ward";
@@ -10,7 +10,7 @@ export function RestoreScreen() {
   const store = useStore();
   const ward = useWard();
   // A link that starts the app leaves no history, so the header has no back button.
-  const headerLeft = useNavigation().canGoBack() ? undefined : MODAL_OPTIONS.headerLeft;
+  const headerLeft = useCanGoBack() ? undefined : MODAL_OPTIONS.headerLeft;
 
   return (
     <>

@@ -20,16 +20,21 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <Screen hasHeader={false}>
+    <Screen
+      hasHeader={false}
+      footer={
+        <>
+          <Button label="Try again" onPress={() => void retry()} />
+          <Button label="Go to Home" variant="secondary" onPress={openHome} />
+        </>
+      }
+    >
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
         title="Something went wrong"
         message="This screen couldn’t be shown. Everything you saved is still on this phone."
-      >
-        <Button label="Try again" onPress={() => void retry()} />
-        <Button label="Go to Home" variant="secondary" onPress={openHome} />
-      </EmptyState>
+      />
     </Screen>
   );
 }
