@@ -11,7 +11,7 @@ import { capitalize, joinDetails } from "@/lib/text";
 import { toSearchKey } from "./search-key";
 
 /** A record of any type, reduced to what Search matches and shows. */
-export interface SearchDocument {
+export interface RecordSummary {
   recordType: "visit" | "decision" | "condition" | "transaction";
   id: string;
   date: CalendarDate;
@@ -20,20 +20,28 @@ export interface SearchDocument {
   /** The record's other texts, the most descriptive first. */
   texts: string[];
   amountCents: number | null;
+}
+
+export interface SearchDocument extends RecordSummary {
   /** The search key of `title`, `typeLabel` and `texts`. */
   key: string;
 }
 
-function createDocument(
-  recordType: SearchDocument["recordType"],
-  { id, date, amountCents }: { id: string; date: CalendarDate; amountCents?: number },
-  { title, typeLabel, texts }: Pick<SearchDocument, "title" | "typeLabel" | "texts">,
-): SearchDocument {
+export function addSearchKey(summary: RecordSummary): SearchDocument {
+  const { recordType, id, date, title, typeLabel, texts, amountCents } = summary;
   const key = toSearchKey([title, typeLabel, ...texts].join("\n"));
-  return { recordType, id, date, title, typeLabel, texts, amountCents: amountCents ?? null, key };
+  return { key, amountCents, recordType, id, date, title, typeLabel, texts };
 }
 
-export function toVisitDocument(visit: Visit): SearchDocument {
+function createDocument(
+  recordType: RecordSummary["recordType"],
+  { id, date, amountCents }: { id: string; date: CalendarDate; amountCents?: number },
+  { title, typeLabel, texts }: Pick<RecordSummary, "title" | "typeLabel" | "texts">,
+): RecordSummary {
+  return { recordType, id, date, title, typeLabel, texts, amountCents: amountCents ?? null };
+}
+
+export function toVisitDocument(visit: Visit): RecordSummary {
   return createDocument("visit", visit, {
     title: formatVisitTitle(visit),
     typeLabel: "Visit",
@@ -41,7 +49,7 @@ export function toVisitDocument(visit: Visit): SearchDocument {
   });
 }
 
-export function toDecisionDocument(decision: Decision): SearchDocument {
+export function toDecisionDocument(decision: Decision): RecordSummary {
   const { summary, category, rationale, consulted } = decision;
   return createDocument("decision", decision, {
     title: summary,
@@ -50,7 +58,7 @@ export function toDecisionDocument(decision: Decision): SearchDocument {
   });
 }
 
-export function toConditionDocument(entry: ConditionEntry): SearchDocument {
+export function toConditionDocument(entry: ConditionEntry): RecordSummary {
   return createDocument("condition", entry, {
     title: `${CONDITION_AREA_LABELS[entry.area]}: ${CONDITION_STATUS_LABELS[entry.status]}`,
     typeLabel: "Condition",
@@ -58,7 +66,7 @@ export function toConditionDocument(entry: ConditionEntry): SearchDocument {
   });
 }
 
-export function toTransactionDocument(transaction: Transaction): SearchDocument {
+export function toTransactionDocument(transaction: Transaction): RecordSummary {
   const { party, type, category, reference, description } = transaction;
   return createDocument("transaction", transaction, {
     title: party,

@@ -6,7 +6,9 @@ import { conditionEntries, decisions, transactions, visits } from "@/lib/db/sche
 import type { Store } from "@/services/store";
 
 import {
+  type RecordSummary,
   type SearchDocument,
+  addSearchKey,
   toConditionDocument,
   toDecisionDocument,
   toTransactionDocument,
@@ -31,7 +33,7 @@ async function selectRecords<Table extends RecordTable>(
   });
 }
 
-function compareNewestFirst(first: SearchDocument, second: SearchDocument): number {
+function compareNewestFirst(first: RecordSummary, second: RecordSummary): number {
   if (first.date === second.date) return 0;
   return first.date > second.date ? -1 : 1;
 }
@@ -47,6 +49,9 @@ export function listSearchDocuments(store: Store, periodId: string): Promise<Sea
       ...(await selectRecords(session, decisions, periodId)).map(toDecisionDocument),
       ...(await selectRecords(session, conditionEntries, periodId)).map(toConditionDocument),
       ...(await selectRecords(session, transactions, periodId)).map(toTransactionDocument),
-    ].sort(compareNewestFirst),
+    ]
+      .sort(compareNewestFirst)
+      // Allocated in the order in which each keystroke scans them, which avoids cache misses.
+      .map(addSearchKey),
   );
 }
