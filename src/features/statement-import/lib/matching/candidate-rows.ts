@@ -10,6 +10,9 @@ export const MAX_NUMBERED_CHECK_DELAY_DAYS = 183;
 /** For amounts of one payee that differ by more than a typing error, as after a tip. */
 const MAX_OTHER_AMOUNT_DELAY_DAYS = 4;
 
+/** With more rows of one amount than this, the payee narrows them down. */
+const MAX_UNFILTERED_ROW_COUNT = 5;
+
 /** A reference of another length is a confirmation or invoice number, not a different check. */
 function areCompatibleChecks({ checkNumber }: EntryItem, row: RowItem): boolean {
   return checkNumber === row.checkNumber || checkNumber?.length !== row.checkNumber?.length;
@@ -28,7 +31,7 @@ export function pairByCheckNumber(
         ? []
         : index
             .findRows(entry.checkNumber, entry.day, MAX_NUMBERED_CHECK_DELAY_DAYS)
-            .rows.map((row) => ({ entry, row })),
+            .map((row) => ({ entry, row })),
     )
     .filter(({ entry, row }) => !isRejected(entry, row));
 
@@ -56,18 +59,17 @@ export function createCandidateFinder(rows: RowItem[]) {
   function findPayeeRows({ payeeTokens, day }: EntryItem, amountCents: number): RowItem[] {
     const keys = payeeTokens.map((token) => amountCents + token);
     const key = findMaxBy(keys, (someKey) => -(byAmountAndToken.countRows(someKey) || Infinity));
-    return byAmountAndToken.findRows(key ?? "", day, MAX_CARD_DELAY_DAYS).rows;
+    return byAmountAndToken.findRows(key ?? "", day, MAX_CARD_DELAY_DAYS);
   }
 
   function findRowsOfAmount(entry: EntryItem, amountCents: number): RowItem[] {
-    const otherResult = others.findRows(amountCents, entry.day, MAX_CARD_DELAY_DAYS);
-    const payeeRows = otherResult.isPartial ? findPayeeRows(entry, amountCents) : [];
+    const otherRows = others.findRows(amountCents, entry.day, MAX_CARD_DELAY_DAYS);
+    const payeeRows =
+      otherRows.length > MAX_UNFILTERED_ROW_COUNT ? findPayeeRows(entry, amountCents) : [];
     const candidates =
       payeeRows.length > 0
         ? payeeRows
-        : otherResult.rows.concat(
-            checks.findRows(amountCents, entry.day, MAX_CHECK_DELAY_DAYS).rows,
-          );
+        : otherRows.concat(checks.findRows(amountCents, entry.day, MAX_CHECK_DELAY_DAYS));
     return entry.checkNumber === null
       ? candidates
       : candidates.filter((row) => areCompatibleChecks(entry, row));
@@ -87,7 +89,7 @@ export function createPayeeFinder(rows: RowItem[]): (entry: EntryItem) => RowIte
   const byToken = createRowIndex(rows, ({ payeeTokens }) => payeeTokens);
   return (entry) =>
     entry.payeeTokens
-      .flatMap((token) => byToken.findRows(token, entry.day, MAX_OTHER_AMOUNT_DELAY_DAYS).rows)
+      .flatMap((token) => byToken.findRows(token, entry.day, MAX_OTHER_AMOUNT_DELAY_DAYS))
       .filter(
         (row) =>
           row.day >= entry.day - 1 &&

@@ -8,11 +8,9 @@ const CROWDED_CANDIDATE_COUNT = 8;
 
 export interface RowIndex<Key> {
   /** Returns rows under `key` from MAX_EARLY_DAYS before `day` to `maxDelayDays` after it. */
-  findRows(key: Key, day: number, maxDelayDays: number): { rows: RowItem[]; isPartial: boolean };
+  findRows(key: Key, day: number, maxDelayDays: number): RowItem[];
   countRows(key: Key): number;
 }
-
-const NO_ROWS = { rows: [], isPartial: false };
 
 /** The index of the first row on or after `day`. */
 function findDayIndex(rows: RowItem[], day: number): number {
@@ -36,11 +34,11 @@ export function createRowIndex<Key>(
 
   function findRows(key: Key, day: number, maxDelayDays: number) {
     const group = groups.get(key);
-    if (!group) return NO_ROWS;
+    if (!group) return [];
     const startIndex = findDayIndex(group, day - MAX_EARLY_DAYS);
     const endIndex = findDayIndex(group, day + maxDelayDays + 1);
     if (endIndex - startIndex <= MAX_CANDIDATE_COUNT) {
-      return { rows: group.slice(startIndex, endIndex), isPartial: false };
+      return group.slice(startIndex, endIndex);
     }
 
     // In a crowded window, successive lookups get successive rows, so that each can have its own.
@@ -52,7 +50,7 @@ export function createRowIndex<Key>(
     cursors.set(key, cursor + 1);
     const sliceIndex = Math.max(startIndex, cursor - CROWDED_CANDIDATE_COUNT / 2);
     const sliceEndIndex = Math.min(endIndex, sliceIndex + CROWDED_CANDIDATE_COUNT);
-    return { rows: group.slice(sliceIndex, sliceEndIndex), isPartial: true };
+    return group.slice(sliceIndex, sliceEndIndex);
   }
 
   return { findRows, countRows: (key) => groups.get(key)?.length ?? 0 };
