@@ -35,6 +35,8 @@ module.exports = {
   // The first screen test transforms React Native, which takes about a minute with a cold cache.
   testTimeout: 300_000,
   workerIdleMemoryLimit: "1.5GB",
+  // A worker that has loaded React Native needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       displayName: "logic",
