@@ -51,6 +51,10 @@ export function getColumnRole(name: string): ColumnRole | null {
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }
 
+export function findColumnIndexes(columnNames: string[], roles: (ColumnRole | null)[]): number[] {
+  return columnNames.flatMap((name, index) => (roles.includes(getColumnRole(name)) ? [index] : []));
+}
+
 /** True when `cells` name both a date column and a column of amounts. */
 export function isHeaderRow(cells: string[]): boolean {
   if (cells.some((cell) => /\d{3}|\d[.,]\d/.test(cell))) return false;

@@ -3,8 +3,7 @@ import { getColumnRole } from "./column-names";
 import type { CsvTable } from "./csv-table";
 import type { Columns } from "./detect-columns";
 import { getCell } from "./read-amounts";
-import type { CsvRow } from "./read-csv-rows";
-import { listChronologicalOrders, measureBalanceAgreement } from "./running-balance";
+import { type CsvRow, listChronologicalOrders, measureBalanceAgreement } from "./running-balance";
 
 const MAX_SURPLUS_ROWS_PER_RECEIPT = 4;
 

@@ -3,12 +3,13 @@ import { groupBy } from "@/lib/group-by";
 import { isBankDate } from "../bank-dates";
 import { getDateRange, reverseSigns } from "../bank-statement";
 import type { Answers, StatementReading } from "../statement-reading";
+import { findColumnIndexes } from "./column-names";
 import type { CsvTable, TableRecord } from "./csv-table";
 import { detectColumns } from "./detect-columns";
 import { detectDateOrder } from "./detect-date-order";
 import { detectSign } from "./detect-sign";
 import { getCell } from "./read-amounts";
-import { findColumnIndexes, readCsvRows } from "./read-csv-rows";
+import { readCsvRows } from "./read-csv-rows";
 import { hasBalanceMismatch, listVerifiedBalances } from "./running-balance";
 
 /** False for the other party's account, which card rows omit, and for a purchase's own currency. */
@@ -24,7 +25,7 @@ function isOwnAccountColumn({ columnNames, sampleRows }: CsvTable, index: number
 
 /** A record that names no account, or whose cells are unreliable, belongs to every account. */
 function splitAccounts(table: CsvTable) {
-  const accountIndexes = findColumnIndexes(table, ["account"]).filter((index) =>
+  const accountIndexes = findColumnIndexes(table.columnNames, ["account"]).filter((index) =>
     isOwnAccountColumn(table, index),
   );
   function getAccountName({ cells, accountTitle, isAligned }: TableRecord): string {

@@ -1,6 +1,10 @@
 import type { CalendarDate } from "@/lib/dates";
 
-import type { DatedBalance } from "../bank-statement";
+import type { BankRow, DatedBalance } from "../bank-statement";
+
+export interface CsvRow extends BankRow {
+  balanceCents: number | null;
+}
 
 interface BalanceStep {
   amountCents: number;

@@ -22,6 +22,15 @@ test.each(["20260101000000", "20260101000000.000[0:GMT]", "20260101235959[-8:PST
   },
 );
 
+test("lists a balance that is written as a transaction", () => {
+  const { amounts, skips } = readTransactions(
+    "<DTPOSTED>20260301<TRNAMT>1000.00<NAME>Beginning Balance",
+    `${PAYMENT}<NAME>TOTAL`,
+  );
+
+  expect([amounts, skips]).toEqual([[-6000], ["Transaction 1: summary"]]);
+});
+
 test("reads a bare ampersand, an empty MEMO and a root tag with a space", () => {
   const lines = ["<OFX >", createOfxStatement([`${PAYMENT}<NAME>AT&T<MEMO>`]), "</OFX >"];
 

@@ -8,7 +8,7 @@ import {
   getDateRange,
   reverseSigns,
 } from "../bank-statement";
-import { findCheckNumber } from "../bank-text";
+import { findCheckNumber, isSummaryLabel } from "../bank-text";
 import type { Answers, StatementReading } from "../statement-reading";
 import type { OfxAccount, OfxFields, OfxStatement, OfxTransaction } from "./parse-ofx-accounts";
 
@@ -43,9 +43,11 @@ function readTransaction(
   if (cents === null) return "invalidAmount";
   if (cents === 0) return "noAmount";
 
+  const description = readDescription(fields);
+  if (isSummaryLabel(description)) return "summary";
+
   const direction = isUnsigned ? parseDirection(fields.get("TRNTYPE") ?? "") : 1;
   if (direction === null) return "unknownDirection";
-  const description = readDescription(fields);
   return {
     date,
     amountCents: direction * cents,
