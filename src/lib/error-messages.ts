@@ -5,6 +5,7 @@ import {
   ImageUnreadableError,
   PeriodClosedError,
   PeriodNotBalancedError,
+  PeriodNotEmptyError,
   RecordNotFoundError,
   UnclearedInClosedPeriodError,
   isStorageFullError,
@@ -15,6 +16,7 @@ const MESSAGES_BY_ERROR_CLASS = [
   [RecordNotFoundError, "This record has been deleted."],
   [PeriodClosedError, "This period is closed. Reopen it to make changes."],
   [PeriodNotBalancedError, "The difference must be zero before the period is marked reconciled."],
+  [PeriodNotEmptyError, "This period has records, so it can’t be deleted."],
   [
     UnclearedInClosedPeriodError,
     "A later, closed period lists this entry as not yet cleared. Reopen that period first.",

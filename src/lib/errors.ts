@@ -28,6 +28,12 @@ export class PeriodNotBalancedError extends Error {
   }
 }
 
+export class PeriodNotEmptyError extends Error {
+  constructor(periodId: string) {
+    super(`Period ${periodId} has records and cannot be deleted.`);
+  }
+}
+
 export class UnclearedInClosedPeriodError extends Error {
   constructor(transactionId: string) {
     super(`Transaction ${transactionId} is part of the statement balance of a closed period.`);

@@ -3,6 +3,8 @@ import { ScrollView, View } from "react-native";
 
 import { StyleSheet } from "react-native-unistyles";
 
+import { spacing } from "@/styles/tokens";
+
 interface ScreenProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
@@ -13,15 +15,35 @@ interface ScreenProps {
   hasTabBar?: boolean;
 }
 
-/** The scrolling frame of a screen without text input. */
-export function Screen({ children, footer, hasHeader = true, hasTabBar = false }: ScreenProps) {
+/** The `contentContainerStyle` of a list inside ScreenFrame. */
+export const LIST_CONTENT_STYLE = {
+  paddingHorizontal: spacing.screenEdge,
+  paddingBottom: spacing.xl,
+};
+
+/** The safe areas and the footer, around `children` that scroll by themselves. */
+export function ScreenFrame({
+  children,
+  footer,
+  hasHeader = true,
+  hasTabBar = false,
+}: ScreenProps) {
   return (
     <View style={styles.screen(hasHeader, hasTabBar)}>
+      {children}
+      {footer ? <View style={screenStyles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+/** The scrolling frame of a screen without text input. */
+export function Screen({ children, ...frameProps }: ScreenProps) {
+  return (
+    <ScreenFrame {...frameProps}>
       <ScrollView>
         <View style={screenStyles.content}>{children}</View>
       </ScrollView>
-      {footer ? <View style={screenStyles.footer}>{footer}</View> : null}
-    </View>
+    </ScreenFrame>
   );
 }
 

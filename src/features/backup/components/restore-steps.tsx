@@ -1,8 +1,25 @@
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
+import { type InfoRow, InfoRows } from "@/components/ui/info-rows";
 
 import { Introduction } from "./introduction";
+
+const STEPS: InfoRow[] = [
+  {
+    icon: "document-outline",
+    title: "Choose the file",
+    detail: "Its name starts with “Wardbook-backup”. Don’t unzip it.",
+  },
+  {
+    icon: "eye-outline",
+    title: "See what it holds",
+    detail: "Wardbook checks every record and photo first.",
+  },
+  {
+    icon: "checkmark-circle-outline",
+    title: "Confirm",
+    detail: "Nothing on this phone changes until you do.",
+  },
+];
 
 export function RestoreSteps() {
   return (
@@ -12,22 +29,7 @@ export function RestoreSteps() {
         message="Use a backup made in Wardbook, on this phone or another one."
       />
       <Card>
-        <ListRow
-          leading={<IconTile name="document-outline" />}
-          title="Choose the file"
-          detail="Its name starts with “Wardbook-backup”. Don’t unzip it."
-        />
-        <ListRow
-          leading={<IconTile name="eye-outline" />}
-          title="See what it holds"
-          detail="Wardbook checks every record and photo first."
-        />
-        <ListRow
-          leading={<IconTile name="checkmark-circle-outline" />}
-          title="Confirm"
-          detail="Nothing on this phone changes until you do."
-          hasDivider={false}
-        />
+        <InfoRows rows={STEPS} />
       </Card>
     </>
   );

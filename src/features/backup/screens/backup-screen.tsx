@@ -4,8 +4,7 @@ import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
+import { type InfoRow, InfoRows } from "@/components/ui/info-rows";
 import { Notice } from "@/components/ui/notice";
 
 import { Introduction } from "../components/introduction";
@@ -16,6 +15,19 @@ import { useBackup } from "../hooks/use-backup";
 import { getBackupErrorMessage } from "../lib/backup-errors";
 import { formatByteCount, formatMissingPhotos } from "../lib/backup-text";
 import type { Backup } from "../repositories/backup-repository";
+
+const BACKUP_FACTS: InfoRow[] = [
+  {
+    icon: "share-outline",
+    title: "Everything in one file",
+    detail: "All your records and photos, to send to a computer or cloud drive.",
+  },
+  {
+    icon: "lock-open-outline",
+    title: "It has no password",
+    detail: "Anyone who has the file can read it, so choose somewhere private.",
+  },
+];
 
 function BackupOverview() {
   return (
@@ -28,17 +40,7 @@ function BackupOverview() {
         <LastBackupRow />
       </Card>
       <Card>
-        <ListRow
-          leading={<IconTile name="share-outline" />}
-          title="Everything in one file"
-          detail="All your records and photos, to send to a computer or cloud drive."
-        />
-        <ListRow
-          leading={<IconTile name="lock-open-outline" />}
-          title="It has no password"
-          detail="Anyone who has the file can read it, so choose somewhere private."
-          hasDivider={false}
-        />
+        <InfoRows rows={BACKUP_FACTS} />
       </Card>
       <Button
         label="Restore from a backup"

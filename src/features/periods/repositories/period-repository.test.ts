@@ -1,7 +1,12 @@
 import { saveDraft } from "@/features/drafts/repositories/draft-repository";
 import { getPhotoPath } from "@/features/photos/repositories/photo-files";
 import { conditionEntries, decisions, reports, visits } from "@/lib/db/schema";
-import { PeriodClosedError, PeriodNotBalancedError, RecordNotFoundError } from "@/lib/errors";
+import {
+  PeriodClosedError,
+  PeriodNotBalancedError,
+  PeriodNotEmptyError,
+  RecordNotFoundError,
+} from "@/lib/errors";
 import { getReportsDirectory } from "@/services/record-set";
 
 import { addNextPeriod, getPeriod, reconcilePeriod } from "@test/periods";
@@ -9,7 +14,6 @@ import { addReceipt, createPhoto, createTestContext } from "@test/records";
 
 import { toPeriodFormValues } from "../lib/period-schema";
 import {
-  PeriodNotEmptyError,
   carryOverBalance,
   deletePeriod,
   setSelectedPeriod,

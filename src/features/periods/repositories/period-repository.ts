@@ -17,6 +17,7 @@ import {
   transactions,
   visits,
 } from "@/lib/db/schema";
+import { PeriodNotEmptyError } from "@/lib/errors";
 import { formatAmountInput } from "@/lib/money";
 import { hasChangedFields } from "@/lib/objects";
 import { getReportsDirectory } from "@/services/record-set";
@@ -34,12 +35,6 @@ import {
   selectWritablePeriod,
 } from "./period-guards";
 import { selectPreviousPeriodSummary } from "./period-summary-repository";
-
-export class PeriodNotEmptyError extends Error {
-  constructor(periodId: string) {
-    super(`Period ${periodId} has records and cannot be deleted.`);
-  }
-}
 
 export type RecordTable =
   typeof visits | typeof decisions | typeof conditionEntries | typeof transactions;

@@ -71,6 +71,14 @@ export function PhotoField<Values extends FieldValues>({
     setPhotos(photos.filter((photo) => photo.id !== target.id));
   }
 
+  function listViewerActions(photo: PhotoValue) {
+    return [
+      { label: "Retake", icon: "camera-outline", onPress: () => replacePhoto(photo, "camera") },
+      { label: "Replace", icon: "images-outline", onPress: () => replacePhoto(photo, "library") },
+      { label: "Remove", icon: "trash-outline", onPress: () => removePhoto(photo) },
+    ] as const;
+  }
+
   return (
     <FieldFrame
       field={field}
@@ -124,34 +132,16 @@ export function PhotoField<Values extends FieldValues>({
           isMissing={missingFileNames.includes(viewedPhoto.fileName)}
           onClose={() => setViewedIndex(null)}
         >
-          {!isReadOnly && (
-            <>
+          {!isReadOnly &&
+            listViewerActions(viewedPhoto).map((action) => (
               <Button
-                label="Retake"
-                icon="camera-outline"
+                key={action.label}
+                {...action}
                 variant="secondary"
                 size="compact"
                 isDisabled={isImporting}
-                onPress={() => replacePhoto(viewedPhoto, "camera")}
               />
-              <Button
-                label="Replace"
-                icon="images-outline"
-                variant="secondary"
-                size="compact"
-                isDisabled={isImporting}
-                onPress={() => replacePhoto(viewedPhoto, "library")}
-              />
-              <Button
-                label="Remove"
-                icon="trash-outline"
-                variant="secondary"
-                size="compact"
-                isDisabled={isImporting}
-                onPress={() => removePhoto(viewedPhoto)}
-              />
-            </>
-          )}
+            ))}
         </PhotoViewer>
       )}
     </FieldFrame>

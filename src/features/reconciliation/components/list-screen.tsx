@@ -4,11 +4,8 @@ import { View } from "react-native";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
-import { screenStyles } from "@/components/navigation/screen";
+import { LIST_CONTENT_STYLE, ScreenFrame } from "@/components/navigation/screen";
 import { AppText } from "@/components/ui/app-text";
-import { spacing } from "@/styles/tokens";
-
-const CONTENT_STYLE = { paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.xl };
 
 interface ListScreenProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -28,10 +25,10 @@ export function ListScreen<Item>({
   ...listProps
 }: ListScreenProps<Item>) {
   return (
-    <View style={styles.screen}>
+    <ScreenFrame footer={footer}>
       <FlashList
         {...listProps}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <View style={styles.header}>
             {heading !== undefined && (
@@ -43,16 +40,10 @@ export function ListScreen<Item>({
           </View>
         }
       />
-      {footer ? <View style={screenStyles.footer}>{footer}</View> : null}
-    </View>
+    </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  screen: {
-    flex: 1,
-    paddingBottom: runtime.insets.bottom,
-    backgroundColor: theme.colors.background,
-  },
+const styles = StyleSheet.create((theme) => ({
   header: { gap: theme.spacing.xs, paddingVertical: theme.spacing.md },
 }));

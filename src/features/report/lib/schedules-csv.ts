@@ -1,13 +1,8 @@
 import Papa from "papaparse";
 
-import { selectPeriodTransactions } from "@/features/transactions/repositories/ledger-repository";
-import type { Period } from "@/lib/db/schema";
 import { formatAmountInput } from "@/lib/money";
-import { CACHE_DIRECTORY } from "@/services/file-store";
-import type { Store } from "@/services/store";
 
-import { formatFileStem } from "./format-period";
-import { SCHEDULE_TITLES, type Schedules, buildSchedules } from "./schedules";
+import { SCHEDULE_TITLES, type Schedules } from "./schedules";
 
 const HEADINGS = [
   "Schedule",
@@ -44,14 +39,4 @@ export function formatSchedulesCsv(schedules: Schedules): string {
   return (
     Papa.BYTE_ORDER_MARK + Papa.unparse([HEADINGS, ...rows], { escapeFormulae: FORMULA_PATTERN })
   );
-}
-
-export async function shareSchedulesCsv(store: Store, period: Period): Promise<void> {
-  const transactions = await store.database.read((session) =>
-    selectPeriodTransactions(session, period.id),
-  );
-  const path = `${CACHE_DIRECTORY}/${formatFileStem("schedules", period)}.csv`;
-  const csv = formatSchedulesCsv(buildSchedules(transactions));
-  await store.files.writeBytes(path, new TextEncoder().encode(csv));
-  await store.shareSheet.share(path, "csv");
 }

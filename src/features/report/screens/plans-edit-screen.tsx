@@ -3,44 +3,38 @@ import { Stack, useLocalSearchParams } from "expo-router";
 
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
-import { useDiscardGuard } from "@/components/form/use-discard-guard";
 import { useSchemaForm } from "@/components/form/use-schema-form";
 import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
 import { QueryState } from "@/components/ui/query-state";
 import { showToast } from "@/components/ui/toast";
-import { useDraft } from "@/features/drafts/hooks/use-draft";
-import { getDraft } from "@/features/drafts/repositories/draft-repository";
+import { useDraftGuard } from "@/features/drafts/hooks/use-draft-guard";
 import { ClosedPeriodNotice } from "@/features/periods/components/closed-period-notice";
 import { useSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
 import { getPeriodSummary } from "@/features/periods/repositories/period-summary-repository";
 import { formatDateRange } from "@/lib/dates";
-import type { Draft, Period } from "@/lib/db/schema";
+import type { Period } from "@/lib/db/schema";
 import { useStore } from "@/services/services-context";
 
 import { plansSchema } from "../lib/plans-schema";
 import { savePlans } from "../repositories/plans-repository";
 
-function PlansForm({ period, draft }: { period: Period; draft: Draft | undefined }) {
-  const savedValues = { summaryAndPlans: period.summaryAndPlans ?? "" };
+function PlansForm({ period }: { period: Period }) {
   const { form, hasChanges, isSaving, saveError, submit } = useSchemaForm({
     schema: plansSchema,
-    savedValues,
-    initialValues: { ...savedValues, ...draft?.formValues },
+    savedValues: { summaryAndPlans: period.summaryAndPlans ?? "" },
     save: (store, values) => savePlans(store, period.id, values),
   });
-  const { discardDraft } = useDraft(
+  const leaveScreen = useDraftGuard(
     form,
     { id: period.id, periodId: period.id, label: "summary", href: `/edit/plans?id=${period.id}` },
     hasChanges,
   );
-  const leaveScreen = useDiscardGuard(hasChanges, discardDraft);
   const isReadOnly = period.status === "closed";
 
   function save() {
     submit(async () => {
-      await discardDraft();
-      leaveScreen();
+      await leaveScreen();
       showToast("Summary saved");
     });
   }
@@ -72,10 +66,7 @@ export function PlansEditScreen() {
   // Never cached: the form must not start from outdated text.
   const query = useQuery({
     queryKey: ["plans", periodId],
-    queryFn: async () => ({
-      period: (await getPeriodSummary(store, periodId)).period,
-      draft: await getDraft(store, periodId),
-    }),
+    queryFn: () => getPeriodSummary(store, periodId),
     gcTime: 0,
   });
 
@@ -83,7 +74,7 @@ export function PlansEditScreen() {
     <>
       <Stack.Screen options={{ title: "Summary and plans" }} />
       {query.data ? (
-        <PlansForm {...query.data} />
+        <PlansForm period={query.data.period} />
       ) : (
         <Screen>
           <QueryState query={query} />

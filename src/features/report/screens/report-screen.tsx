@@ -21,8 +21,8 @@ import { GenerationFooter } from "../components/generation-footer";
 import { LatestReportCard } from "../components/latest-report-card";
 import { SectionSwitches } from "../components/section-switches";
 import { useReportGeneration } from "../hooks/use-report-generation";
-import { shareSchedulesCsv } from "../lib/schedules-csv";
 import { DEFAULT_SECTIONS } from "../lib/worksheet";
+import { shareSchedulesCsv } from "../repositories/csv-repository";
 import { getFailedChecks, getSectionCounts } from "../repositories/overview-repository";
 import { getLatestReport } from "../repositories/report-repository";
 

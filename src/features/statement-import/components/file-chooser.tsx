@@ -2,8 +2,7 @@ import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
+import { InfoRows } from "@/components/ui/info-rows";
 import { Notice } from "@/components/ui/notice";
 import { useSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
 import { formatDateRange } from "@/lib/dates";
@@ -45,16 +44,20 @@ export function FileChooser({ isBusy, error, onChoose }: FileChooserProps) {
         message="Wardbook checks each line of the bank’s file against your records."
       />
       <Card>
-        <ListRow
-          leading={<IconTile name="download-outline" />}
-          title="Download the transactions"
-          detail={`On the bank’s website, choose ${formatDateRange(period)} and the format CSV, OFX or QFX (Quicken). A PDF won’t work.`}
-        />
-        <ListRow
-          leading={<IconTile name="lock-closed-outline" />}
-          title="It stays private"
-          detail="The file is read on this phone, and Wardbook keeps no copy. Nothing changes unless you confirm it."
-          hasDivider={false}
+        <InfoRows
+          rows={[
+            {
+              icon: "download-outline",
+              title: "Download the transactions",
+              detail: `On the bank’s website, choose ${formatDateRange(period)} and the format CSV, OFX or QFX (Quicken). A PDF won’t work.`,
+            },
+            {
+              icon: "lock-closed-outline",
+              title: "It stays private",
+              detail:
+                "The file is read on this phone, and Wardbook keeps no copy. Nothing changes unless you confirm it.",
+            },
+          ]}
         />
       </Card>
     </Screen>

@@ -4,13 +4,10 @@ import { View } from "react-native";
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
-import { screenStyles } from "@/components/navigation/screen";
+import { LIST_CONTENT_STYLE, ScreenFrame } from "@/components/navigation/screen";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import { spacing } from "@/styles/tokens";
-
-const CONTENT_STYLE = { paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.xl };
 
 export interface Section {
   title: string;
@@ -86,7 +83,7 @@ export function SectionList({ sections, header, footer }: SectionListProps) {
   }
 
   return (
-    <View style={styles.screen}>
+    <ScreenFrame footer={footer}>
       <FlashList
         data={items}
         keyExtractor={({ section, index }) => `${section.title}:${index}`}
@@ -95,20 +92,14 @@ export function SectionList({ sections, header, footer }: SectionListProps) {
           index < 0 ? renderHeading(section) : section.renderRow(index)
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
       />
-      <View style={screenStyles.footer}>{footer}</View>
-    </View>
+    </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  screen: {
-    flex: 1,
-    paddingBottom: runtime.insets.bottom,
-    backgroundColor: theme.colors.background,
-  },
+const styles = StyleSheet.create((theme) => ({
   header: { gap: theme.spacing.lg, paddingTop: theme.spacing.md },
   heading: { paddingTop: theme.spacing.md },
   toggle: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },

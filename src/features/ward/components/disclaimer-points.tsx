@@ -1,9 +1,6 @@
-import { View } from "react-native";
+import { type InfoRow, InfoRows } from "@/components/ui/info-rows";
 
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
-
-const POINTS = [
+const POINTS: InfoRow[] = [
   {
     icon: "information-circle-outline",
     title: "This is not legal advice",
@@ -30,20 +27,8 @@ const POINTS = [
     detail:
       "Crash and usage counts may be sent, never names, amounts, notes or photos. You can turn this off in Settings.",
   },
-] as const;
+];
 
 export function DisclaimerPoints() {
-  return (
-    <View>
-      {POINTS.map(({ icon, title, detail }, index) => (
-        <ListRow
-          key={title}
-          leading={<IconTile name={icon} />}
-          title={title}
-          detail={detail}
-          hasDivider={index < POINTS.length - 1}
-        />
-      ))}
-    </View>
-  );
+  return <InfoRows rows={POINTS} />;
 }
