@@ -12,11 +12,11 @@ export default function RootLayout() {
     <AppFrame>
       <StoreGate>
         <AnalyticsEffects />
-        <StoreErrorBoundary>
-          <AppLockGate>
+        <AppLockGate>
+          <StoreErrorBoundary>
             <RootStack />
-          </AppLockGate>
-        </StoreErrorBoundary>
+          </StoreErrorBoundary>
+        </AppLockGate>
       </StoreGate>
     </AppFrame>
   );

@@ -1,15 +1,23 @@
-import { use, useEffect } from "react";
+import { use, useEffect, useState } from "react";
 
 import { type ErrorBoundaryProps, router } from "expo-router";
 
 import { Screen } from "@/components/navigation/screen";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { BackupFlow } from "@/features/backup/components/backup-flow";
 import { StoreContext } from "@/services/services-context";
 
-export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
-  // Undefined in the root route's boundary, which renders outside StoreGate.
-  const analytics = use(StoreContext)?.analytics;
+interface RouteErrorScreenProps extends ErrorBoundaryProps {
+  hasTabBar?: boolean;
+}
+
+/** Renders the backup flow itself, because the error can have unmounted every navigator. */
+export function RouteErrorScreen({ error, retry, hasTabBar = false }: RouteErrorScreenProps) {
+  // Null in the root route's boundary, which renders outside StoreGate and the app lock.
+  const store = use(StoreContext);
+  const analytics = store?.analytics;
+  const [isBackupOpen, setIsBackupOpen] = useState(false);
   useEffect(() => {
     void analytics?.track("screen_crashed", 1);
   }, [analytics, error]);
@@ -19,13 +27,32 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
     void retry();
   }
 
+  if (isBackupOpen) {
+    return <BackupFlow hasTabBar={hasTabBar} onBack={() => setIsBackupOpen(false)} />;
+  }
   return (
     <Screen
       hasHeader={false}
+      hasTabBar={hasTabBar}
       footer={
         <>
           <Button label="Try again" onPress={() => void retry()} />
-          <Button label="Go to Home" variant="secondary" onPress={openHome} />
+          {store && (
+            <Button
+              label="Make a backup"
+              variant="secondary"
+              onPress={() => setIsBackupOpen(true)}
+            />
+          )}
+          {hasTabBar ? (
+            <Button
+              label="See periods"
+              variant="plain"
+              onPress={() => router.navigate("/periods")}
+            />
+          ) : (
+            <Button label="Go to Home" variant="plain" onPress={openHome} />
+          )}
         </>
       }
     >
@@ -37,4 +64,9 @@ export function RouteErrorScreen({ error, retry }: ErrorBoundaryProps) {
       />
     </Screen>
   );
+}
+
+/** Replaces one tab's content, so the tab bar still opens the other tabs. */
+export function TabErrorScreen(props: ErrorBoundaryProps) {
+  return <RouteErrorScreen {...props} hasTabBar />;
 }

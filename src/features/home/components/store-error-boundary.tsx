@@ -7,8 +7,8 @@ interface BoundaryState {
 }
 
 /**
- * Catches render errors below StoreGate. The root route's boundary would unmount the store, so it
- * could not queue the crash event, and its retry would reopen the database.
+ * Catches render errors without unmounting the store, as the root route's boundary would. It must
+ * be inside AppLockGate, because its fallback can create a backup.
  */
 export class StoreErrorBoundary extends Component<{ children: ReactNode }, BoundaryState> {
   state: BoundaryState = { error: null };
