@@ -7,7 +7,11 @@ import type { ZipArchiver, ZipEntry } from "@/services/zip-archiver";
 export function createFakeZipArchiver(files: FileStore): ZipArchiver {
   async function readTree(path: string, entryPath: string): Promise<[string, Uint8Array][]> {
     const names = await files.list(path);
-    if (names.length === 0) return [[entryPath, await files.readBytes(path)]];
+    if (names.length === 0) {
+      // FileStore lists no names for a file or an empty directory, and can read only the file.
+      const bytes = await files.readBytes(path).catch(() => null);
+      return bytes ? [[entryPath, bytes]] : [];
+    }
     const entries = [];
     for (const name of names) {
       entries.push(

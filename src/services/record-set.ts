@@ -42,7 +42,10 @@ export async function getActiveGeneration(files: FileStore): Promise<number> {
   return Math.max(1, ...(await listGenerations(files)));
 }
 
-async function listPreservedGenerations(files: FileStore, generation: number): Promise<number[]> {
+export async function listPreservedGenerations(
+  files: FileStore,
+  generation: number,
+): Promise<number[]> {
   return (await files.list(getMarkerDirectory(getRecordSetDirectory(generation)))).map(Number);
 }
 
@@ -86,4 +89,14 @@ export async function removeSupersededRecordSets(files: FileStore): Promise<void
       await files.remove(getRecordSetDirectory(generation));
     }
   }
+}
+
+/** Removing the marker is the commit point. Start-up repeats a deletion that fails after it. */
+export async function removePreservedRecordSet(
+  files: FileStore,
+  generation: number,
+): Promise<void> {
+  const activeDirectory = getRecordSetDirectory(await getActiveGeneration(files));
+  await files.remove(`${getMarkerDirectory(activeDirectory)}/${generation}`);
+  await removeSupersededRecordSets(files).catch(() => undefined);
 }

@@ -15,7 +15,7 @@ import { RestorePreview } from "./restore-preview";
 import { RestoreSteps } from "./restore-steps";
 
 const UNREADABLE_RECORDS_MESSAGE =
-  "The records that couldn’t be opened stay on this phone, set aside. Your settings couldn’t be read either, so check App lock in Settings afterwards.";
+  "The records that couldn’t be opened stay on this phone, under “Set-aside records” in Settings. Your settings couldn’t be read either, so check App lock there afterwards.";
 
 function getReplacementWarning(currentWardName: string, staged: StagedRestore): string {
   return currentWardName === staged.wardName

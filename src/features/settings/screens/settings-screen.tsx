@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
+import { useSetAsideRecordSets } from "@/features/backup/hooks/use-set-aside-record-sets";
 import { useSettings } from "@/features/preferences/hooks/use-settings";
 import { formatDate, toCalendarDate } from "@/lib/dates";
 import { useServices } from "@/services/services-context";
@@ -16,6 +17,7 @@ import { SettingsSection } from "../components/settings-section";
 export function SettingsScreen() {
   const { appVersion } = useServices();
   const { lastBackupAt } = useSettings();
+  const hasSetAsideRecords = Boolean(useSetAsideRecordSets().data?.length);
   const backupDetail = lastBackupAt
     ? `Last created ${formatDate(toCalendarDate(new Date(lastBackupAt)))}`
     : "No backup created yet";
@@ -37,9 +39,18 @@ export function SettingsScreen() {
         <ListRow
           leading={<IconTile name="refresh-outline" />}
           title="Restore from a backup"
-          hasDivider={false}
+          hasDivider={hasSetAsideRecords}
           onPress={() => router.navigate("/restore")}
         />
+        {hasSetAsideRecords && (
+          <ListRow
+            leading={<IconTile name="file-tray-full-outline" tone="warning" />}
+            title="Set-aside records"
+            detail="Share or delete them"
+            hasDivider={false}
+            onPress={() => router.navigate("/settings/set-aside")}
+          />
+        )}
       </SettingsSection>
       <PrivacySection />
       <SettingsSection title="About">

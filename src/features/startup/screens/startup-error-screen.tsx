@@ -21,7 +21,7 @@ export function StartupErrorScreen({ error }: { error: unknown }) {
     const isConfirmed = await services.dialogs.confirm({
       title: "Start again with no records?",
       message:
-        "The records that couldn’t be opened stay on this phone with their photos, but Wardbook will no longer show them or try to open them.",
+        "The records that couldn’t be opened stay on this phone with their photos, under “Set-aside records” in Settings. Wardbook will no longer try to open them.",
       confirmLabel: "Start again",
       isDestructive: true,
     });

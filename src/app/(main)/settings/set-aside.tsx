@@ -1,0 +1,1 @@
+export { SetAsideScreen as default } from "@/features/backup/screens/set-aside-screen";

@@ -1,0 +1,105 @@
+import { Stack } from "expo-router";
+
+import { Screen } from "@/components/navigation/screen";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorNotice } from "@/components/ui/error-notice";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { QueryState } from "@/components/ui/query-state";
+import { showToast } from "@/components/ui/toast";
+import { formatCount } from "@/lib/text";
+import { removePreservedRecordSet } from "@/services/record-set";
+import { useServices } from "@/services/services-context";
+import { useStoreMutation } from "@/services/store-queries";
+
+import { Introduction } from "../components/introduction";
+import { useSetAsideRecordSets } from "../hooks/use-set-aside-record-sets";
+import {
+  type SetAsideRecordSet,
+  shareSetAsideRecordSet,
+} from "../repositories/set-aside-repository";
+
+function RecordSetSection({ title, recordSet }: { title: string; recordSet: SetAsideRecordSet }) {
+  const { dialogs } = useServices();
+  const { generation, photoCount } = recordSet;
+  const sharing = useStoreMutation(shareSetAsideRecordSet);
+  const deletion = useStoreMutation(({ files }) => removePreservedRecordSet(files, generation));
+
+  async function confirmAndDelete() {
+    const isConfirmed = await dialogs.confirm({
+      title: "Delete the set-aside records?",
+      message:
+        "They may have entries and photos that your backup didn’t. The records you use now are not changed. This can’t be undone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed && (await deletion.run()).isSuccess) showToast("Set-aside records deleted");
+  }
+
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<IconTile name="file-tray-full-outline" tone="warning" />}
+          title={title}
+          detail={`With ${formatCount(photoCount, "photo")}`}
+          hasDivider={false}
+        />
+      </Card>
+      <ErrorNotice error={deletion.error ?? sharing.error} />
+      <Button
+        label="Share as a zip file"
+        icon="share-outline"
+        isBusy={sharing.isPending}
+        onPress={() => void sharing.run(generation)}
+      />
+      <Button
+        label="Delete from this phone"
+        icon="trash-outline"
+        variant="destructive"
+        isDisabled={sharing.isPending}
+        isBusy={deletion.isPending}
+        onPress={() => void confirmAndDelete()}
+      />
+    </>
+  );
+}
+
+function RecordSetList({ recordSets }: { recordSets: SetAsideRecordSet[] }) {
+  if (recordSets.length === 0) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title="Nothing is set aside"
+        message="This phone has only the records you use now."
+      />
+    );
+  }
+  return (
+    <>
+      <Introduction
+        title="Records that wouldn’t open"
+        message="Send them to a computer to see the photos. A computer expert may be able to recover the entries. The file isn’t a backup, and it has no password."
+      />
+      {recordSets.map((recordSet, index) => (
+        <RecordSetSection
+          key={recordSet.generation}
+          title={recordSets.length === 1 ? "Earlier records" : `Earlier records ${index + 1}`}
+          recordSet={recordSet}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SetAsideScreen() {
+  const query = useSetAsideRecordSets();
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: "Set-aside records" }} />
+      {query.data ? <RecordSetList recordSets={query.data} /> : <QueryState query={query} />}
+    </Screen>
+  );
+}
