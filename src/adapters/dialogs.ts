@@ -1,14 +1,15 @@
 import { Alert } from "react-native";
 
-import type { Dialogs } from "@/services/dialogs";
+import { type Dialogs, formatConfirmationText } from "@/services/dialogs";
 
 export function createDialogs(): Dialogs {
   return {
-    confirm: ({ title, message, confirmLabel, cancelLabel = "Cancel", isDestructive }) =>
+    confirm: (confirmation) =>
       new Promise((resolve) => {
+        const { title, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
         Alert.alert(
           title,
-          message,
+          formatConfirmationText(confirmation),
           [
             { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
             {

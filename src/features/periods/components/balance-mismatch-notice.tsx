@@ -29,7 +29,9 @@ export function BalanceMismatchNotice({
   async function confirmAndUpdate() {
     const isConfirmed = await dialogs.confirm({
       title: "Update the beginning balance?",
-      message: `It changes from ${beginningText} to ${previousText}, and this period’s ending balance changes with it.`,
+      privateDetail: `It changes from ${beginningText} to ${previousText}.`,
+      message:
+        "It will match the previous period’s ending balance, and this period’s ending balance changes with it.",
       confirmLabel: "Update",
     });
     if (isConfirmed && (await update.run(period.id)).isSuccess)

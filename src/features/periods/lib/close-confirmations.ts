@@ -15,9 +15,13 @@ export function createCloseConfirmation(
   const reason =
     differenceCents === null
       ? "No statement balance has been entered"
-      : `The difference is ${formatAmount(differenceCents, currency)}`;
+      : "Your records and the statement don’t agree";
   return {
     title: "Close without reconciling?",
+    privateDetail:
+      differenceCents === null
+        ? undefined
+        : `The difference is ${formatAmount(differenceCents, currency)}.`,
     message: `${reason}, so the worksheet will be marked unreconciled. ${lockMessage}`,
     confirmLabel: "Close anyway",
   };
@@ -34,7 +38,8 @@ export function createNextPeriodOffer(
         confirmLabel: "Switch period",
       }
     : {
-        message: `Start the next period with the ending balance of ${formatAmount(endingBalanceCents, currency)} carried over?`,
+        privateDetail: `It ended with ${formatAmount(endingBalanceCents, currency)}.`,
+        message: "Start the next period with the ending balance carried over?",
         confirmLabel: "Start next period",
       };
   return { title: "Period closed", cancelLabel: "Not now", ...offer };

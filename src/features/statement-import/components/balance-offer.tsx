@@ -6,6 +6,7 @@ import { getStatement } from "@/features/reconciliation/repositories/statement-r
 import { formatDate } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
 import { formatAmountInput } from "@/lib/money";
+import type { Confirmation } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
 import { useStoreMutation, useStoreQuery } from "@/services/store-queries";
 
@@ -29,9 +30,17 @@ export function BalanceOffer({ reading, period }: { reading: StatementReading; p
   const fileAccountName = maskAccountNumber(reading.accountNames[reading.accountIndex] ?? "");
   const newAccountName = fileAccountName || `Account ${stored.accounts.length + 1}`;
 
-  const createAction = (label: string, message: string, account: FileBalance["account"]) => {
+  const createAction = (
+    label: string,
+    text: Pick<Confirmation, "privateDetail" | "message">,
+    account: FileBalance["account"],
+  ) => {
     async function confirmAndApply(cents: number) {
-      const confirmation = { title: `Use ${amountText}?`, message, confirmLabel: "Use balance" };
+      const confirmation = {
+        ...text,
+        title: "Use the bank’s balance?",
+        confirmLabel: "Use balance",
+      };
       if (!(await dialogs.confirm(confirmation))) return;
       const { isSuccess } = await application.run({ period, balanceCents: cents, account });
       if (isSuccess) showToast("Statement balance saved");
@@ -45,20 +54,32 @@ export function BalanceOffer({ reading, period }: { reading: StatementReading; p
         ...stored.accounts.map(({ name }, index) =>
           createAction(
             `Use for ${name}`,
-            `It replaces the closing balance of ${name}. The other accounts keep theirs.`,
+            {
+              privateDetail: `${name} will show ${amountText}.`,
+              message:
+                "It replaces that account’s closing balance. The other accounts keep theirs.",
+            },
             { index },
           ),
         ),
         createAction(
           "List as a new account",
-          `It is listed as ${newAccountName}. The statement balance is then worked out from the listed accounts, so list each of the ward’s accounts.`,
+          {
+            privateDetail: `${newAccountName} will show ${amountText}.`,
+            message:
+              "It is listed as a new account. The statement balance is then worked out from the listed accounts, so list each of the ward’s accounts.",
+          },
           { name: newAccountName },
         ),
       ]
     : [
         createAction(
           "Use as the statement balance",
-          "It becomes the statement balance. If the ward has other accounts, list each one in Reconcile instead.",
+          {
+            privateDetail: `The bank shows ${amountText}.`,
+            message:
+              "It becomes the statement balance. If the ward has other accounts, list each one in Reconcile instead.",
+          },
           null,
         ),
       ];

@@ -29,8 +29,9 @@ export function useFindingActions(periodId: string) {
   async function confirmAndCorrect({ entry, row }: Pair) {
     const amountCents = Math.abs(row.amountCents);
     const isConfirmed = await dialogs.confirm({
-      title: `Change the amount to ${formatCents(amountCents)}?`,
-      message: `Your entry for ${entry.party} on ${formatDate(entry.date)} says ${formatCents(entry.amountCents)}.`,
+      title: "Use the bank’s amount?",
+      privateDetail: `Your entry for ${entry.party} on ${formatDate(entry.date)} says ${formatCents(entry.amountCents)}, and the bank says ${formatCents(amountCents)}.`,
+      message: "The entry changes to match the bank.",
       confirmLabel: "Change amount",
     });
     if (!isConfirmed) return;
