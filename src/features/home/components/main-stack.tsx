@@ -1,8 +1,15 @@
+import { Platform } from "react-native";
+
 import { Stack } from "expo-router";
 
 import { MODAL_OPTIONS, STACK_OPTIONS } from "@/components/navigation/stack-options";
+import { ModalToast } from "@/components/ui/toast";
 import { ReminderEffects } from "@/features/periods/components/reminder-effects";
 import { useOptionalSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
+
+function isModalRoute({ name }: { name: string }): boolean {
+  return name.startsWith("edit/");
+}
 
 export function MainStack() {
   // After the only period is deleted, this stack stays mounted during its exit transition.
@@ -12,9 +19,13 @@ export function MainStack() {
     <>
       <ReminderEffects />
       <Stack
-        screenOptions={({ route }) =>
-          route.name.startsWith("edit/") ? MODAL_OPTIONS : STACK_OPTIONS
-        }
+        screenOptions={({ route }) => (isModalRoute(route) ? MODAL_OPTIONS : STACK_OPTIONS)}
+        screenLayout={({ route, children }) => (
+          <>
+            {children}
+            {Platform.OS === "ios" && isModalRoute(route) && <ModalToast />}
+          </>
+        )}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Home" }} />
       </Stack>
