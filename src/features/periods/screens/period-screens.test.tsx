@@ -114,6 +114,21 @@ describe("the period editor", () => {
     ).toBeOnTheScreen();
   });
 
+  test("shows the previous period's current ending balance", async () => {
+    const periodId = await addNextPeriod(context);
+    await addReceipt(context);
+
+    await renderApp(context.services, `/edit/period?id=${periodId}`);
+
+    expect(screen.getByText("The previous period ended with $1,250.00.")).toBeOnTheScreen();
+  });
+
+  test("mentions no previous balance for the first period", async () => {
+    await openEditor();
+
+    expect(screen.queryByText(/^The previous period ended/)).not.toBeOnTheScreen();
+  });
+
   test("keeps the end date when the start date changes", async () => {
     await openEditor();
 

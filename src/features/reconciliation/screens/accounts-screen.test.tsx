@@ -2,11 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { createPeriod } from "@/features/periods/repositories/period-repository";
 import { closePeriod } from "@/features/periods/repositories/period-status-repository";
+import { deleteTransaction } from "@/features/transactions/repositories/transaction-repository";
 
 import { addDisbursement, createTestContext } from "@test/records";
-import { fillField, press, renderApp } from "@test/render-app";
+import { changeAppState, fillField, press, renderApp } from "@test/render-app";
 
-import { saveStatement } from "../repositories/statement-repository";
+import { getStatement, saveStatement } from "../repositories/statement-repository";
 
 let context;
 let check;
@@ -98,6 +99,38 @@ test("carries account names and an uncleared check over to the next period", asy
   await press("Save");
 
   expect(screen.getByRole("button", { name: "Mark reconciled" })).toBeEnabled();
+});
+
+describe("the uncleared list's draft", () => {
+  let fee;
+
+  beforeEach(async () => {
+    fee = await addDisbursement(context, { party: "Bank fee", amount: "5.00" });
+    await saveBreakdown();
+    await renderApp(context.services, "/reconcile/uncleared");
+    await press(/^Bank fee/, "checkbox");
+    await changeAppState("background");
+    await screen.unmount();
+  });
+
+  test("is offered again after a restart", async () => {
+    await renderApp(context.services, "/money");
+
+    await press("Continue");
+
+    expect(screen.getByRole("checkbox", { name: /^Bank fee/ })).toBeChecked();
+  });
+
+  test("saves without an entry that has since been deleted", async () => {
+    await deleteTransaction(context.store, fee.id);
+    await renderApp(context.services, "/money");
+    await press("Continue");
+
+    await press("Save");
+
+    expect(screen.queryByRole("checkbox")).toBeNull();
+    expect((await getStatement(context.store, context.periodId)).unclearedIds).toEqual([check.id]);
+  });
 });
 
 test("redirects a link to the accounts of a closed period", async () => {
