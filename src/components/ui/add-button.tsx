@@ -8,19 +8,17 @@ import { Touchable } from "./touchable";
 export const ADD_BUTTON_CLEARANCE = 104;
 
 interface AddButtonProps {
-  /** The accessible name. */
+  /** The accessible name. The button shows only "Add", so that it covers little of the list. */
   label: string;
-  /** Shows `label`. Otherwise the button shows only "Add", so that it covers little of the list. */
-  isExtended: boolean;
   onPress: () => void;
 }
 
-export function AddButton({ label, isExtended, onPress }: AddButtonProps) {
+export function AddButton({ label, onPress }: AddButtonProps) {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name="add" color="onPrimary" size={22} />
       <AppText variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.5}>
-        {isExtended ? label : "Add"}
+        Add
       </AppText>
     </Touchable>
   );

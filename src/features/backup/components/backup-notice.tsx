@@ -1,7 +1,12 @@
-import { router } from "expo-router";
+import { View } from "react-native";
 
+import { router } from "expo-router";
+import { StyleSheet } from "react-native-unistyles";
+
+import { AppText } from "@/components/ui/app-text";
 import { ErrorNotice } from "@/components/ui/error-notice";
-import { Notice } from "@/components/ui/notice";
+import { Icon } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
 import { useStoreMutation, useStoreQuery } from "@/services/store-queries";
 import { useToday } from "@/services/use-today";
 
@@ -11,13 +16,13 @@ import {
   getBackupHistory,
 } from "../repositories/backup-history-repository";
 
-const MESSAGES: Record<BackupSuggestion, string> = {
-  periodClosed: "You’ve closed a period. This is a good time to make a backup.",
-  noBackup: "This phone has the only copy of your records. A backup protects them if it’s lost.",
-  outdatedBackup: "Your last backup is a month old or more, and your records have changed since.",
+const REASONS: Record<BackupSuggestion, string> = {
+  periodClosed: "You’ve closed a period.",
+  noBackup: "This is your only copy.",
+  outdatedBackup: "It’s been over a month.",
 };
 
-/** Suggests a backup on Home. */
+/** Suggests a backup on Home. It is one row, because it can appear under another notice. */
 export function BackupNotice() {
   const today = useToday();
   const { data: history } = useStoreQuery(["backup-history"], getBackupHistory);
@@ -27,15 +32,45 @@ export function BackupNotice() {
 
   return (
     <>
-      <Notice
-        icon="archive"
-        message={MESSAGES[suggestion]}
-        actions={[
-          { label: "Back up now", onPress: () => router.navigate("/settings/backup") },
-          { label: "Remind me later", onPress: () => void dismissal.run() },
-        ]}
-      />
+      <View style={styles.notice}>
+        <Touchable onPress={() => router.navigate("/settings/backup")} style={styles.link}>
+          <Icon name="archive" color="primary" />
+          <View style={styles.text}>
+            <AppText variant="secondaryStrong" color="primary">
+              Back up now
+            </AppText>
+            <AppText variant="secondary">{REASONS[suggestion]}</AppText>
+          </View>
+        </Touchable>
+        <Touchable
+          aria-label="Remind me later"
+          onPress={() => void dismissal.run()}
+          style={styles.dismissal}
+        >
+          <AppText variant="secondaryStrong" color="primary">
+            Later
+          </AppText>
+        </Touchable>
+      </View>
       <ErrorNotice error={dismissal.error} />
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  notice: {
+    flexDirection: "row",
+    borderRadius: theme.radius.input,
+    backgroundColor: theme.colors.primaryContainer,
+  },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.spacing.md,
+    paddingLeft: theme.spacing.lg,
+    paddingVertical: theme.spacing.sm,
+  },
+  text: { flex: 1 },
+  dismissal: { justifyContent: "center", paddingHorizontal: theme.spacing.lg },
+}));

@@ -11,6 +11,7 @@ const HISTORY = {
   backupNoticeDismissedAt: null,
   wardCreatedAt: toTimestamp("2026-01-01"),
   latestClosedAt: null,
+  hasRecords: true,
 };
 const NO_BACKUP = { lastBackupAt: null, lastBackupRevision: null };
 const DISMISSED = { backupNoticeDismissedAt: toTimestamp("2026-07-01") };
@@ -22,6 +23,7 @@ test.each([
   ["without changes", { lastBackupRevision: 5 }, "2027-01-01", null],
   ["29 days after setup", NO_BACKUP, "2026-01-30", null],
   ["30 days after setup", NO_BACKUP, "2026-01-31", "noBackup"],
+  ["without records", { ...NO_BACKUP, hasRecords: false }, "2026-01-31", null],
   ["29 days after a dismissal", DISMISSED, "2026-07-30", null],
   ["30 days after a dismissal", DISMISSED, "2026-07-31", "outdatedBackup"],
   ["after a close", CLOSED, "2026-06-02", "periodClosed"],

@@ -11,6 +11,8 @@ export interface BackupHistory extends Pick<
 > {
   wardCreatedAt: string;
   latestClosedAt: string | null;
+  /** True when any period has a visit, decision, condition entry or transaction. */
+  hasRecords: boolean;
 }
 
 export function hasChangesSinceBackup(
@@ -24,7 +26,7 @@ export function getBackupSuggestion(
   history: BackupHistory,
   today: CalendarDate,
 ): BackupSuggestion | null {
-  if (!hasChangesSinceBackup(history)) return null;
+  if (!history.hasRecords || !hasChangesSinceBackup(history)) return null;
   const { lastBackupAt, backupNoticeDismissedAt, latestClosedAt, wardCreatedAt } = history;
   const lastResponseAt = [lastBackupAt, backupNoticeDismissedAt]
     .filter((timestamp) => timestamp !== null)

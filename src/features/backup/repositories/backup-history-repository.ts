@@ -1,5 +1,6 @@
 import { max } from "drizzle-orm";
 
+import { hasRecords } from "@/features/periods/repositories/period-repository";
 import {
   selectSettings,
   updateSettings,
@@ -23,6 +24,7 @@ export function getBackupHistory(store: Store): Promise<BackupHistory | null> {
       ...(await selectSettings(session)),
       wardCreatedAt: ward.createdAt,
       latestClosedAt: latest?.closedAt ?? null,
+      hasRecords: await hasRecords(session),
     };
   });
 }

@@ -83,11 +83,12 @@ test("a beginning balance that differs from the previous ending balance updates 
 });
 
 test("a closed period's notice does not hide the backup suggestion", async () => {
+  await addReceipt(context);
   await closePeriod(context.store, context.periodId);
 
   await renderApp(context.services, "/money");
 
-  expect(screen.getByRole("button", { name: "Back up now" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Back up now/ })).toBeOnTheScreen();
 });
 
 describe("the reminder offer", () => {

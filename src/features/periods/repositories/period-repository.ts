@@ -39,9 +39,12 @@ import { selectPreviousPeriodSummary } from "./period-summary-repository";
 export type RecordTable =
   typeof visits | typeof decisions | typeof conditionEntries | typeof transactions;
 
-function buildRecordDatesQuery(session: Session, periodId: string) {
+function buildRecordDatesQuery(session: Session, periodId?: string) {
   const selectDates = (table: RecordTable) =>
-    session.select({ date: table.date }).from(table).where(eq(table.periodId, periodId));
+    session
+      .select({ date: table.date })
+      .from(table)
+      .where(periodId === undefined ? undefined : eq(table.periodId, periodId));
   return unionAll(
     selectDates(visits),
     selectDates(decisions),
@@ -59,7 +62,8 @@ export async function selectRecordDates(
   return rows.map(({ date }) => date).sort();
 }
 
-export async function hasRecords(session: Session, periodId: string): Promise<boolean> {
+/** Without `periodId`, it checks every period. */
+export async function hasRecords(session: Session, periodId?: string): Promise<boolean> {
   const rows = await buildRecordDatesQuery(session, periodId).limit(1);
   return rows.length > 0;
 }

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
 import { type Href, router } from "expo-router";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { FormScreen } from "@/components/form/form-screen";
 import { Button } from "@/components/ui/button";
@@ -32,7 +31,6 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
   const { control, balanceCents, date, saveError, runAfterSave } = useStatementForm(data);
   const marking = useStoreMutation(markPeriodReconciled, "period_reconciled");
   const closing = useClosePeriod();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const { differenceCents } = computeReconciliation({
     ...summary,
@@ -49,32 +47,18 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
     showToast("Period reconciled");
   }
 
-  const footer = (
-    <>
-      {isReconciled ? (
-        <Button
-          label="Go to the report"
-          onPress={() => runAfterSave(() => router.dismissTo("/report"))}
-        />
-      ) : (
-        <Button
-          label="Mark reconciled"
-          isDisabled={differenceCents !== 0}
-          isBusy={marking.isPending}
-          onPress={() => runAfterSave(markReconciled)}
-        />
-      )}
-      {/* A second button above the keyboard would cover the difference on a small phone. */}
-      {!isKeyboardVisible && (
-        <Button
-          label="Close period"
-          icon="lock-closed-outline"
-          variant="plain"
-          isDisabled={closing.isPending}
-          onPress={() => runAfterSave(() => closing.confirmAndClose(period.id))}
-        />
-      )}
-    </>
+  const footer = isReconciled ? (
+    <Button
+      label="Go to the report"
+      onPress={() => runAfterSave(() => router.dismissTo("/report"))}
+    />
+  ) : (
+    <Button
+      label="Mark reconciled"
+      isDisabled={differenceCents !== 0}
+      isBusy={marking.isPending}
+      onPress={() => runAfterSave(markReconciled)}
+    />
   );
 
   return (
@@ -114,6 +98,13 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
             )}
             <StatementLinks statement={statement} onOpen={openScreen} />
           </View>
+          <Button
+            label="Close period"
+            icon="lock-closed-outline"
+            variant="plain"
+            isDisabled={closing.isPending}
+            onPress={() => runAfterSave(() => closing.confirmAndClose(period.id))}
+          />
         </>
       )}
     </FormScreen>

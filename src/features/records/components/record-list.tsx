@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/ui/add-button";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { IconName } from "@/components/ui/icon";
 import { QueryState, type QueryStatus } from "@/components/ui/query-state";
@@ -13,10 +14,8 @@ import { HomeHeader } from "@/features/periods/components/home-header";
 import { useSelectedPeriod } from "@/features/periods/hooks/use-selected-period";
 import { spacing } from "@/styles/tokens";
 
-const CONTENT_STYLE = {
-  paddingHorizontal: spacing.screenEdge,
-  paddingBottom: ADD_BUTTON_CLEARANCE,
-};
+const EMPTY_CONTENT_STYLE = { paddingHorizontal: spacing.screenEdge };
+const CONTENT_STYLE = { ...EMPTY_CONTENT_STYLE, paddingBottom: ADD_BUTTON_CLEARANCE };
 
 interface RecordListProps<Row> {
   title: string;
@@ -44,6 +43,10 @@ export function RecordList<Row extends { id: string }>({
 }: RecordListProps<Row>) {
   const canAdd = useSelectedPeriod().period.status !== "closed";
   const rows = pages.rows ?? [];
+  const isEmpty = pages.rows?.length === 0;
+  // An empty list is no taller than its content, so the Add button follows the message, and stays
+  // in view when the content overflows.
+  const [emptyContentHeight, setEmptyContentHeight] = useState<number>();
 
   function renderItem({ item, index }: { item: Row; index: number }) {
     const heading = getHeading(item);
@@ -63,40 +66,53 @@ export function RecordList<Row extends { id: string }>({
 
   return (
     <View style={styles.screen}>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        renderItem={renderItem}
-        onEndReached={pages.loadNextPage}
-        onEndReachedThreshold={2}
-        // The default keeps the visible rows fixed, which would hide a new first row.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_STYLE}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <HomeHeader title={title} />
-            {children}
-          </View>
-        }
-        ListEmptyComponent={
-          pages.rows && (
-            <EmptyState
-              {...emptyState}
-              message={canAdd ? emptyState.message : "This period is closed."}
-            />
-          )
-        }
-        ListFooterComponent={!pages.rows || pages.error ? <QueryState query={pages} /> : null}
-      />
-      {canAdd && pages.rows && (
-        <AddButton label={addLabel} isExtended={rows.length === 0} onPress={onAdd} />
+      <View style={styles.list(isEmpty ? emptyContentHeight : undefined)}>
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={renderItem}
+          onEndReached={pages.loadNextPage}
+          onEndReachedThreshold={2}
+          // The default keeps the visible rows fixed, which would hide a new first row.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={isEmpty ? EMPTY_CONTENT_STYLE : CONTENT_STYLE}
+          onContentSizeChange={(_width, height) => isEmpty && setEmptyContentHeight(height)}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <HomeHeader title={title} />
+              {children}
+            </View>
+          }
+          ListEmptyComponent={
+            pages.rows && (
+              <EmptyState
+                {...emptyState}
+                message={canAdd ? emptyState.message : "This period is closed."}
+              />
+            )
+          }
+          ListFooterComponent={!pages.rows || pages.error ? <QueryState query={pages} /> : null}
+        />
+      </View>
+      {canAdd && isEmpty && (
+        <View style={styles.emptyAction}>
+          <Button label={addLabel} icon="add" onPress={onAdd} />
+        </View>
       )}
+      {canAdd && rows.length > 0 && <AddButton label={addLabel} onPress={onAdd} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
   screen: { flex: 1, paddingTop: runtime.insets.top, backgroundColor: theme.colors.background },
+  list: (maxHeight: number | undefined) => ({ flex: 1, maxHeight }),
+  emptyAction: {
+    alignItems: "center",
+    paddingHorizontal: theme.spacing.screenEdge,
+    paddingTop: theme.spacing.xs,
+    paddingBottom: theme.spacing.md,
+  },
   header: { gap: theme.spacing.lg, paddingTop: theme.spacing.md },
   heading: { paddingTop: theme.spacing.lg },
 }));
