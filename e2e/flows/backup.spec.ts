@@ -2,18 +2,11 @@ import { expect } from "@playwright/test";
 
 import { chooseBackupFile, downloadBackup } from "../backup-steps";
 import { fillField, openPreview, openTab, pressButton, test } from "../preview";
-import { completeSetup, enterTransaction } from "../steps";
+import { PHARMACY_DISBURSEMENT, completeSetup, enterTransaction } from "../steps";
 
 test("a backup brings back the records and photos after an erase", async ({ page }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
-  await enterTransaction(page, {
-    type: "disbursement",
-    amount: "175.50",
-    party: "Corner Pharmacy",
-    category: "Medical",
-    date: "2026-03-05",
-  });
+  await enterTransaction(page, PHARMACY_DISBURSEMENT);
   await page.goto("/settings/backup");
   const backup = await downloadBackup(page);
   await expect(page.getByText("Last backup created")).toBeVisible();

@@ -45,3 +45,11 @@ test("scrolling loads the Care list to the period's first month", async ({ page 
     await expect(page.getByText("January 2026")).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 20_000 });
 });
+
+test("an empty list keeps Add in view under a notice on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, "empty", "/care");
+  await page.getByRole("button", { name: "Set a reminder" }).waitFor();
+
+  await expect(page.getByRole("button", { name: "Add visit" })).toBeInViewport({ ratio: 1 });
+});

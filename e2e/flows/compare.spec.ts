@@ -1,19 +1,12 @@
 import { expect } from "@playwright/test";
 
 import { chooseBankFile } from "../bank-file";
-import { chooseOption, fillField, openPreview, pressButton, test } from "../preview";
-import { completeSetup, enterTransaction } from "../steps";
+import { chooseOption, fillField, pressButton, test } from "../preview";
+import { PHARMACY_DISBURSEMENT, completeSetup, enterTransaction } from "../steps";
 
 test("a bank file corrects one entry, adds another and supplies the balance", async ({ page }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
-  await enterTransaction(page, {
-    type: "disbursement",
-    amount: "54.10",
-    party: "Corner Pharmacy",
-    category: "Medical",
-    date: "2026-03-02",
-  });
+  await enterTransaction(page, { ...PHARMACY_DISBURSEMENT, amount: "54.10", date: "2026-03-02" });
   await page.goto("/compare");
 
   await chooseBankFile(page, "checking.csv", [
@@ -42,7 +35,6 @@ test("a bank file corrects one entry, adds another and supplies the balance", as
 });
 
 test("the file's balance replaces the figure typed in Reconcile", async ({ page }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
   await pressButton(page, /^Reconciliation:/);
   await fillField(page, "Statement balance", "900");

@@ -1,7 +1,7 @@
 import { type Page, expect } from "@playwright/test";
 
 import { openPreview, pressButton, test } from "../preview";
-import { enterTransaction } from "../steps";
+import { BENEFIT_RECEIPT, enterTransaction } from "../steps";
 
 /** Returns a function that reads the number of taps since this call. */
 async function startTapCounter(page: Page): Promise<() => number> {
@@ -37,13 +37,7 @@ test("a repeated disbursement with its voucher takes 4 taps", async ({ page }) =
 
 test("a year of one monthly benefit takes one form and 4 more taps", async ({ page }) => {
   await openPreview(page, "empty", "/money");
-  await enterTransaction(page, {
-    type: "receipt",
-    amount: "2,769",
-    party: "Social Security",
-    category: "Social Security",
-    date: "2026-01-03",
-  });
+  await enterTransaction(page, BENEFIT_RECEIPT);
   const getTapCount = await startTapCounter(page);
 
   await pressButton(page, /^Social Security/);

@@ -1,18 +1,11 @@
 import { expect } from "@playwright/test";
 
 import { fillField, openPreview, openTab, pressButton, test } from "../preview";
-import { completeSetup, enterTransaction } from "../steps";
+import { PHARMACY_DISBURSEMENT, completeSetup, enterTransaction } from "../steps";
 
 test("records and photos survive a reload", async ({ page }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
-  await enterTransaction(page, {
-    type: "disbursement",
-    amount: "175,50",
-    party: "Corner Pharmacy",
-    category: "Medical",
-    date: "2026-03-05",
-  });
+  await enterTransaction(page, { ...PHARMACY_DISBURSEMENT, amount: "175,50" });
 
   await page.reload();
   await openTab(page, "Money");

@@ -9,30 +9,18 @@ import {
   pressButton,
   test,
 } from "../preview";
-import { completeSetup, enterTransaction } from "../steps";
+import { PENSION_RECEIPT, PHARMACY_DISBURSEMENT, completeSetup, enterTransaction } from "../steps";
 
 test("a whole year: record, reconcile, close, start the next, reopen the first", async ({
   page,
 }) => {
-  const pharmacyEntry = {
-    type: "disbursement",
-    party: "Corner Pharmacy",
-    category: "Medical",
-  } as const;
   const getButton = (name: string | RegExp) =>
     page.getByRole("button", { name, exact: true }).last();
 
   await test.step("record", async () => {
-    await openPreview(page, "none");
     await completeSetup(page);
-    await enterTransaction(page, {
-      type: "receipt",
-      amount: "250.00",
-      party: "Pension fund",
-      category: "Pension",
-      date: "2026-01-01",
-    });
-    await enterTransaction(page, { ...pharmacyEntry, amount: "175.50", date: "2026-12-31" });
+    await enterTransaction(page, { ...PENSION_RECEIPT, date: "2026-01-01" });
+    await enterTransaction(page, { ...PHARMACY_DISBURSEMENT, date: "2026-12-31" });
     await changePreviewState(page, { date: "2027-01-10" });
     await expect(page.getByText("This period ended on Dec 31, 2026.").last()).toBeVisible();
   });
@@ -61,7 +49,7 @@ test("a whole year: record, reconcile, close, start the next, reopen the first",
     await chooseOption(page, /^Jan 1 – Dec 31, 2026/);
     await pressButton(page, "Reopen");
     await pressButton(page, "Reopen period");
-    await enterTransaction(page, { ...pharmacyEntry, amount: "4.50", date: "2026-06-15" });
+    await enterTransaction(page, { ...PHARMACY_DISBURSEMENT, amount: "4.50", date: "2026-06-15" });
     await expect(getButton("Reconciliation: Difference")).toBeVisible();
   });
 

@@ -6,7 +6,6 @@ import { completeSetup, enterTransaction } from "../steps";
 test("an uncleared check explains the difference, and the result survives a reload", async ({
   page,
 }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
   await enterTransaction(page, {
     type: "disbursement",

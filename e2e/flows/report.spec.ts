@@ -4,26 +4,13 @@ import { expect } from "@playwright/test";
 
 import { readPdfPages } from "@test/pdf-text";
 
-import { fillField, openPreview, openTab, pressButton, test } from "../preview";
-import { completeSetup, enterTransaction } from "../steps";
+import { fillField, openTab, pressButton, test } from "../preview";
+import { PENSION_RECEIPT, PHARMACY_DISBURSEMENT, completeSetup, enterTransaction } from "../steps";
 
 test("goes from first launch to a reconciled, downloaded PDF", async ({ page }) => {
-  await openPreview(page, "none");
   await completeSetup(page);
-  await enterTransaction(page, {
-    type: "receipt",
-    amount: "250.00",
-    party: "Pension fund",
-    category: "Pension",
-    date: "2026-03-01",
-  });
-  await enterTransaction(page, {
-    type: "disbursement",
-    amount: "175.50",
-    party: "Corner Pharmacy",
-    category: "Medical",
-    date: "2026-03-05",
-  });
+  await enterTransaction(page, PENSION_RECEIPT);
+  await enterTransaction(page, PHARMACY_DISBURSEMENT);
   await openTab(page, "Report");
   await pressButton(page, /^The period is not reconciled/);
   await fillField(page, "Statement balance", "1,074.50");

@@ -41,7 +41,7 @@ test("back up", async ({ page }) => {
 });
 
 test("backup notice", async ({ page }) => {
-  await openPreview(page, "empty");
+  await openPreview(page, "year");
   await changePreviewState(page, { date: "2027-01-28" });
   await page.getByRole("button", { name: "Back up now" }).waitFor();
   await captureScreen(page, "backup-notice");
@@ -83,7 +83,7 @@ test("erase", async ({ page }) => {
   await captureState(page, "erase-wrong-word");
 });
 
-test("start-up failure", async ({ page }) => {
+test("start-up failure and set-aside records", async ({ page }) => {
   await openPreview(page, "year", "/settings/backup");
   const backup = await downloadBackup(page);
   await page.getByText("Last backup created").waitFor();
@@ -96,6 +96,20 @@ test("start-up failure", async ({ page }) => {
   await chooseBackupFile(page, backup);
   await page.getByText("In this backup").waitFor();
   await captureState(page, "startup-restore-preview");
+
+  await pressButton(page, "Restore this backup");
+  await pressButton(page, "Settings");
+  await captureState(page, "settings-set-aside");
+  await pressButton(page, /^Set-aside records/);
+  await captureScreen(page, "set-aside");
+  await changePreviewState(page, { isStorageFull: true });
+  await pressButton(page, "Share as a zip file");
+  await captureState(page, "set-aside-storage-full");
+  await changePreviewState(page, { isStorageFull: false });
+  await pressButton(page, "Delete from this phone");
+  await captureState(page, "set-aside-delete-confirmation");
+  await pressButton(page, "Delete");
+  await captureState(page, "set-aside-empty");
 });
 
 test("start-up failure causes", async ({ page }) => {

@@ -10,6 +10,7 @@ import {
   pressButton,
   test,
 } from "../preview";
+import { closeUnreconciledPeriod } from "../steps";
 
 const TABS = [
   { title: "Care", editorName: "visit", rowName: /, \d photos?$/ },
@@ -47,16 +48,14 @@ test("longest values", async ({ page }) => {
 
 test("closed period", async ({ page }) => {
   await openPreview(page, "year", "/reconcile");
-  await pressButton(page, "Close period");
-  await pressButton(page, "Close anyway");
-  await pressButton(page, "Not now");
+  await closeUnreconciledPeriod(page);
   await page.goto("/care");
   await captureTabsAndEditors(page, "-closed", captureState);
 });
 
 test("new visit", async ({ page }) => {
   await openPreview(page, "empty", "/care");
-  await captureState(page, "care-empty");
+  await captureScreen(page, "care-empty");
   await pressButton(page, "Add visit");
   await captureState(page, "visit-new");
 

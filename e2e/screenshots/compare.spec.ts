@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { chooseBankFile } from "../bank-file";
 import { captureScreen, captureState } from "../capture";
 import { changePreviewState, openPreview, pressButton, test } from "../preview";
+import { closeUnreconciledPeriod } from "../steps";
 
 const HEADER = "Date,Description,Amount,Balance";
 const DECEMBER_LINES = [
@@ -95,13 +96,7 @@ test("longest values", async ({ page }) => {
 
 test("closed period", async ({ page }) => {
   await openPreview(page, "year", "/reconcile");
-  await pressButton(page, "Close period");
-  await page.getByRole("button", { name: "Cancel" }).waitFor();
-  await pressButton(page, /^Close (period|anyway)$/);
-  await page
-    .getByText(/This period is closed/)
-    .first()
-    .waitFor();
+  await closeUnreconciledPeriod(page);
   await page.goto("/compare");
   await chooseBankFile(page, "Checking.csv", DECEMBER_LINES);
   await pressButton(page, "Compare with my records");

@@ -7,7 +7,7 @@ import {
   pressButton,
   test,
 } from "../preview";
-import { enterTransaction } from "../steps";
+import { BENEFIT_RECEIPT, enterTransaction } from "../steps";
 
 test("ledgers", async ({ page }) => {
   await openPreview(page, "year", "/money");
@@ -40,7 +40,7 @@ test("longest values", async ({ page }) => {
 
 test("new disbursement", async ({ page }) => {
   await openPreview(page, "empty", "/money");
-  await captureState(page, "money-empty");
+  await captureScreen(page, "money-empty");
 
   await pressButton(page, "Add disbursement");
   await captureState(page, "transaction-new");
@@ -88,13 +88,7 @@ test("summary", async ({ page }) => {
 
 test("fast entry", async ({ page }) => {
   await openPreview(page, "empty", "/money");
-  await enterTransaction(page, {
-    type: "receipt",
-    amount: "2,769",
-    party: "Social Security",
-    category: "Social Security",
-    date: "2026-01-03",
-  });
+  await enterTransaction(page, BENEFIT_RECEIPT);
   await pressButton(page, /^Social Security/);
   await pressButton(page, "Repeat monthly");
   await captureScreen(page, "repeat-monthly");

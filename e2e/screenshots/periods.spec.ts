@@ -9,6 +9,7 @@ import {
   pressButton,
   test,
 } from "../preview";
+import { closeUnreconciledPeriod } from "../steps";
 
 test("list, editor and notices", async ({ page }) => {
   await openPreview(page, "year", "/money");
@@ -40,6 +41,13 @@ test("list, editor and notices", async ({ page }) => {
 
   await pressButton(page, /^Periods:/);
   await captureState(page, "periods-balance-mismatch");
+  await page
+    .getByRole("button", { name: /^Dates and balance/ })
+    .first()
+    .click();
+  await page.getByText("The previous period ended with").waitFor();
+  await captureScreen(page, "period-edit-previous-balance");
+  await pressButton(page, "Close");
   await pressButton(page, "Update balance");
   await pressButton(page, "Update");
   await captureScreen(page, "periods");
@@ -77,9 +85,7 @@ test("reminder", async ({ page }) => {
   await captureState(page, "reminder-scheduled");
 
   await pressButton(page, "Close");
-  await pressButton(page, "Close period");
-  await pressButton(page, "Close anyway");
-  await pressButton(page, "Not now");
+  await closeUnreconciledPeriod(page);
   await page.goto("/edit/reminder");
   await page.getByText("Report due").waitFor();
   await captureState(page, "reminder-closed");

@@ -74,16 +74,3 @@ test("app lock", async ({ page }) => {
   await pressButton(page, "Unlock");
   await captureState(page, "app-lock-error");
 });
-
-test("route error", async ({ page }) => {
-  await openPreview(page, "empty", "/settings");
-  await page.evaluate(() => {
-    // React logs each error that a boundary catches.
-    console.error = () => undefined;
-    window.preview.services.clock.now = () => new Date(Number.NaN);
-  });
-
-  await pressButton(page, /^Ward details/);
-  await page.getByRole("heading", { name: "Something went wrong" }).waitFor();
-  await captureScreen(page, "route-error");
-});
