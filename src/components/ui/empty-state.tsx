@@ -8,6 +8,9 @@ import { TONE_COLORS, type Tone } from "@/styles/themes";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 
+/** Below this height the icon takes less room, so that the message fits under a Home notice. */
+const SHORT_SCREEN_HEIGHT = 700;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
@@ -34,19 +37,19 @@ export function EmptyState({ icon, title, message, tone = "info", children }: Em
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   container: {
     alignItems: "center",
     gap: theme.spacing.sm,
-    paddingTop: theme.spacing.xxl,
+    paddingTop: runtime.screen.height < SHORT_SCREEN_HEIGHT ? theme.spacing.lg : theme.spacing.xxl,
     paddingBottom: theme.spacing.md,
   },
   circle: (tone: Tone) => ({
-    width: 80,
-    height: 80,
+    width: runtime.screen.height < SHORT_SCREEN_HEIGHT ? 56 : 80,
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
-    marginBottom: theme.spacing.md,
+    marginBottom: runtime.screen.height < SHORT_SCREEN_HEIGHT ? 0 : theme.spacing.md,
     borderRadius: theme.radius.full,
     backgroundColor: theme.colors[TONE_COLORS[tone].background],
   }),

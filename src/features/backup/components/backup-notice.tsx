@@ -19,7 +19,7 @@ import {
 const REASONS: Record<BackupSuggestion, string> = {
   periodClosed: "You’ve closed a period.",
   noBackup: "This is your only copy.",
-  outdatedBackup: "It’s been over a month.",
+  outdatedBackup: "You’ve made changes.",
 };
 
 /** Suggests a backup on Home. It is one row, because it can appear under another notice. */

@@ -31,7 +31,7 @@ function RecordSetSection({ title, recordSet }: { title: string; recordSet: SetA
     const isConfirmed = await dialogs.confirm({
       title: "Delete the set-aside records?",
       message:
-        "They may have entries and photos that your backup didn’t. The records you use now are not changed. This can’t be undone.",
+        "They may have entries and photos that exist nowhere else. The records you use now are not changed. This can’t be undone.",
       confirmLabel: "Delete",
       isDestructive: true,
     });
@@ -73,7 +73,7 @@ function RecordSetList({ recordSets }: { recordSets: SetAsideRecordSet[] }) {
       <EmptyState
         icon="file-tray-outline"
         title="Nothing is set aside"
-        message="This phone has only the records you use now."
+        message="The records you use now are the only ones on this phone."
       />
     );
   }
