@@ -129,7 +129,7 @@ test("names the typed difference before closing the period", async () => {
 
   await press("Close period");
 
-  expect(context.services.dialogs.getOpenDialog().message).toContain("$4.50");
+  expect(screen.getByText(/^The difference is −\$4\.50\./)).toBeOnTheScreen();
 });
 
 test("is read-only in a closed period until it is reopened", async () => {
