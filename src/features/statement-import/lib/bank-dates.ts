@@ -1,20 +1,21 @@
 import type { CalendarDate } from "@/lib/dates";
 
+import { parseMonthName } from "./month-names";
+
 export const DATE_ORDERS = ["monthFirst", "dayFirst", "yearFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MAX_DATE_LENGTH = 60;
-const MONTH_NAMES =
-  "january february march april may june july august september october november december".split(
-    " ",
-  );
 
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
+/** "03/16/2026 as of 03/15/2026" is a posting date and an effective date. */
+const EFFECTIVE_DATE_PATTERN = / as of .*/;
 const TIME_PATTERN = /(?:t|,? (?:at )?)\d{1,2}:\d\d[\d:.+ a-z()/-]*$/;
 /** YYYYMMDD, optionally followed by the time and zone of an OFX timestamp. */
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:[t ]?\d{4,6}(?:[.:]\d+)?z?)? ?(?:\[.*)?$/;
 const NUMERIC_PATTERN = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{1,4})\.?$/;
-const NAMED_MONTH_PATTERN = /^(\d{0,4})[-/. ]*([a-z]{3,9})[-/., ]*(\d{1,4})(?:[-/, ]+(\d{2,4}))?$/;
+const NAMED_MONTH_PATTERN =
+  /^(\d{0,4})[-/. ]*([a-z\u00df-\u017f\ufffd]{3,12})[-/., ]*(\d{1,4})(?:[-/, ]+(\d{2,4}))?$/;
 
 function createDate(yearText: string, month: number, day: number): CalendarDate | null {
   if (yearText.length !== 2 && yearText.length !== 4) return null;
@@ -36,7 +37,8 @@ function parseNumericDate(match: RegExpExecArray, order: DateOrder): CalendarDat
 
 function parseNamedMonthDate(match: RegExpExecArray): CalendarDate | null {
   const [, before = "", name = "", after = "", last = ""] = match;
-  const month = MONTH_NAMES.findIndex((monthName) => monthName.startsWith(name)) + 1;
+  const month = parseMonthName(name);
+  if (month === null) return null;
   if (before === "") return createDate(last, month, Number(after));
   if (last !== "") return null;
   return before.length === 4
@@ -53,8 +55,10 @@ export function parseBankDate(text: string, order: DateOrder): CalendarDate | nu
   const dateText = text
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, "")
+    .replace(EFFECTIVE_DATE_PATTERN, "")
     .replace(TIME_PATTERN, "")
-    .replace(/(\d)(?:st|nd|rd|th)\b/, "$1");
+    .replace(/(\d)(?:st|nd|rd|th|er)\b/, "$1")
+    .replaceAll(" de ", " ");
 
   const numericMatch = NUMERIC_PATTERN.exec(dateText);
   if (numericMatch) return parseNumericDate(numericMatch, order);
@@ -66,6 +70,12 @@ export function parseBankDate(text: string, order: DateOrder): CalendarDate | nu
 
 export function isBankDate(text: string): boolean {
   return DATE_ORDERS.some((order) => parseBankDate(text, order) !== null);
+}
+
+/** True for text such as "13 maart 2026", whose month name is in an unsupported language. */
+export function hasUnknownMonthName(text: string): boolean {
+  const [, day, name = "", year = ""] = NAMED_MONTH_PATTERN.exec(text.toLowerCase()) ?? [];
+  return Boolean(day) && year.length >= 2 && parseMonthName(name) === null;
 }
 
 /** Days since 1970-01-01. Subtracting two is much faster than countDaysBetween. */

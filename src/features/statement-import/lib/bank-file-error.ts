@@ -17,6 +17,8 @@ const REFUSAL_MESSAGES = {
   binary: `This is a picture or another file that isn’t text. ${FORMAT_ADVICE}`,
   noTransactions: "This file has no transactions. Check the dates you chose, and download again.",
   noDates: `No column of dates like 03/31/2026 was found in this file. ${FORMAT_ADVICE}`,
+  unknownMonthNames:
+    "The months in this file are named in a language that Wardbook can’t read. It reads English, Spanish, French and German. Download the file in one of those, or as OFX or QFX.",
   noAmounts: `No column of amounts like 1,074.50 was found in this file. ${FORMAT_ADVICE}`,
 } as const;
 

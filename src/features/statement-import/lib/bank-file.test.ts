@@ -32,6 +32,7 @@ describe("refusals", () => {
     ["noTransactions", `${HEADER}\n`],
     ["noTransactions", "<OFX><SONRS><STATUS><CODE>2000</STATUS></SONRS></OFX>"],
     ["noDates", "Dear customer,\nthank you.\n"],
+    ["unknownMonthNames", `${HEADER}\n13 maart 2026,Shop,-4.00\n`],
     ["noAmounts", "03/13/2026,Visit\n"],
   ])("names the cause %s", (reason, content) => {
     expect(findRefusal(content)).toBe(reason);

@@ -1,7 +1,7 @@
 import { groupBy } from "@/lib/group-by";
 
 import { isBankAmount } from "../bank-amounts";
-import { isBankDate } from "../bank-dates";
+import { hasUnknownMonthName, isBankDate } from "../bank-dates";
 import { BankFileError, MAX_ROW_COUNT } from "../bank-file-error";
 import { countWhere, findMaxBy } from "../collections";
 import { getColumnRole, isHeaderRow } from "./column-names";
@@ -152,6 +152,9 @@ export function parseCsvTable(text: string): CsvTable {
   }
   if (sample.length === 0) {
     if (body.some(({ cells }) => cells.some(isBankDate))) throw new BankFileError("noAmounts");
+    if (body.some(({ cells }) => cells.some(hasUnknownMonthName))) {
+      throw new BankFileError("unknownMonthNames");
+    }
     const hasRows = body.some((record) => /\d/.test(record.text));
     throw new BankFileError(header && !hasRows ? "noTransactions" : "noDates");
   }
