@@ -108,6 +108,19 @@ describe("transactions that resemble a summary", () => {
     expect(amounts).toEqual([-1000, -2000, -3000]);
   });
 
+  test.each(["New Balance", "Balance Physical Therapy"])(
+    "reads %s as the first row after a zero balance",
+    (payee) => {
+      const lines = [
+        BALANCE_HEADER,
+        `2026-03-13,${payee},-10.00,-10.00`,
+        "2026-03-14,B,-20.00,-30.00",
+      ];
+
+      expect(readBankFile(lines).amounts).toEqual([-1000, -2000]);
+    },
+  );
+
   test("reads two equal purchases from TOTAL", () => {
     const lines = [HEADER, "2026-03-13,TOTAL,-20.00", "2026-03-14,TOTAL,-20.00"];
 

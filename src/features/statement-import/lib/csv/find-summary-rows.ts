@@ -3,8 +3,9 @@ import { sumAmountCents } from "@/lib/money";
 import { isSummaryLabel } from "../bank-text";
 import { type CsvRow, listChronologicalOrders } from "./running-balance";
 
-/** Wording that a payee can have too, so it needs the evidence of the amounts. */
-const BALANCE_WORD_PATTERN = /\bbal(ance)?\b(?! transfer)|saldo|solde|vortrag|bertrag/i;
+/** Weak evidence, which the amounts must confirm. It excludes "New Balance" and "Balance Therapy". */
+const BALANCE_WORD_PATTERN =
+  /^(?!new ).*\bbal(ance)?\b( (as of|at|from)\b|[^a-z]*$)|saldo|solde|vortrag|bertrag/i;
 const TOTAL_PATTERN = /^total$/i;
 const MIN_AFFIX_LENGTH = 5;
 
