@@ -46,7 +46,7 @@ export function isBankAmount(text: string): boolean {
 
 /** The first pattern that matches decides, so "ATM deposit" and "Debit refund" are receipts. */
 const DIRECTION_PATTERNS: [RegExp, Direction | null][] = [
-  [/^(?:c|cr|crdt|h|haben|bij|\+)$|refund|card credit$/, 1],
+  [/^(?:c|cr|crdt|h|haben|bij|\+)$|refund|rebate|card credit$/, 1],
   [/^(?:d|dr|db|dbit|s|soll|af|-)$/, -1],
   [/reversal|return|credit card/, null],
   [/debit|withdraw|\bout\b|expense|disbursement/, -1],

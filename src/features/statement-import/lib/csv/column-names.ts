@@ -39,6 +39,9 @@ const ROLE_PATTERNS = [
 
 export type ColumnRole = (typeof ROLE_PATTERNS)[number][0];
 
+/** The columns of free text, the best description first. */
+export const TEXT_ROLES: ColumnRole[] = ["description", "payee", "memo"];
+
 const MAX_NAME_LENGTH = 60;
 
 export function getColumnRole(name: string): ColumnRole | null {
@@ -51,8 +54,11 @@ export function getColumnRole(name: string): ColumnRole | null {
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }
 
-export function findColumnIndexes(columnNames: string[], roles: (ColumnRole | null)[]): number[] {
-  return columnNames.flatMap((name, index) => (roles.includes(getColumnRole(name)) ? [index] : []));
+export function findColumnIndexes(columnNames: string[], roles: ColumnRole[]): number[] {
+  return columnNames.flatMap((name, index) => {
+    const role = getColumnRole(name);
+    return role !== null && roles.includes(role) ? [index] : [];
+  });
 }
 
 /** True when `cells` name both a date column and a column of amounts. */

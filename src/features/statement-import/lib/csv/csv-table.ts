@@ -6,6 +6,7 @@ import { BankFileError, MAX_ROW_COUNT } from "../bank-file-error";
 import { countWhere, findMaxBy } from "../collections";
 import { getColumnRole, isHeaderRow } from "./column-names";
 import { type CsvRecord, isBlankLine, parseCsvRecords } from "./csv-records";
+import { joinLastCells } from "./join-last-cells";
 
 export interface TableRecord extends CsvRecord {
   /** False when the cells cannot be trusted to sit under their column names. */
@@ -139,9 +140,10 @@ export function parseCsvTable(text: string): CsvTable {
   const headerLineCount = findHeader(parseCsvRecords(sampleLines, delimiter))?.lineNumber ?? 0;
   if (filledLines.length - headerLineCount > MAX_ROW_COUNT) throw new BankFileError("tooManyRows");
 
-  const allRecords = parseCsvRecords(lines, delimiter);
-  const header = findHeader(allRecords.slice(0, SAMPLE_SIZE));
-  const bodyIndex = header ? allRecords.indexOf(header) + 1 : 0;
+  const splitRecords = parseCsvRecords(lines, delimiter);
+  const header = findHeader(splitRecords.slice(0, SAMPLE_SIZE));
+  const bodyIndex = header ? splitRecords.indexOf(header) + 1 : 0;
+  const allRecords = joinLastCells(splitRecords, header?.cells ?? [], delimiter);
   const body = allRecords.slice(bodyIndex);
   const sample = body.slice(0, SAMPLE_SIZE).filter(isTransactionLike);
 

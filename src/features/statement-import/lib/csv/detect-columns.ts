@@ -1,6 +1,6 @@
 import { parseDirection } from "../bank-amounts";
 import { countWhere, findMaxBy } from "../collections";
-import type { ColumnRole } from "./column-names";
+import { TEXT_ROLES } from "./column-names";
 import { type ColumnProfile, profileColumns } from "./column-profiles";
 import type { CsvTable } from "./csv-table";
 import { detectAmountColumns } from "./detect-amount-columns";
@@ -13,8 +13,6 @@ export type Columns = Record<
   "date" | "description" | "checkNumber" | "amount" | "debit" | "credit" | "direction" | "balance",
   number | null
 >;
-
-const TEXT_ROLES: (ColumnRole | null)[] = ["description", "payee", "memo"];
 
 /** The posting date is preferred, because statements and balances follow it. */
 function detectDateColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
@@ -35,7 +33,9 @@ function detectDirectionColumn(profiles: ColumnProfile[], amount: ColumnProfile)
     })
     .filter(({ values }) => !values.some((value) => /\d/.test(value)))
     .map((column) => ({ column, directions: column.values.map(parseDirection) }))
-    .filter(({ column, directions }) => column.contentType !== "empty" && directions.some(Boolean));
+    .filter(({ column, directions }) => column.contentType !== "empty" && directions.some(Boolean))
+    // "IN" in a column named "State" is Indiana.
+    .filter(({ column, directions }) => column.role !== "status" || directions.includes(-1));
   const best = findMaxBy(
     candidates,
     ({ column, directions }) =>

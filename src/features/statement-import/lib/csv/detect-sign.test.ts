@@ -51,3 +51,24 @@ test("signs unsigned rows by the balance, and lists the oldest, which no balance
 
   expect([amounts, skips]).toEqual([[-2000, 4500], ["Line 4: unknownDirection"]]);
 });
+
+test("does not read the state code IN as a receipt", () => {
+  const lines = [
+    `${HEADER},State`,
+    "03/13/2026,Purchase A,4.00,IN",
+    "03/16/2026,Purchase B,5.00,IN",
+  ];
+
+  expect(readBankFile(lines).amounts).toEqual([-400, -500]);
+});
+
+test("does not sign an unknown type by a card's balance, which contradicts the known types", () => {
+  const { amounts, skips } = readBankFile([
+    `${HEADER},Type,Balance`,
+    "03/13/2026,A,4.00,Purchase,104.00",
+    "03/14/2026,B,5.00,Purchase,109.00",
+    "03/15/2026,C,7.00,Adjustment,102.00",
+  ]);
+
+  expect([amounts, skips]).toEqual([[-400, -500], ["Line 4: unknownDirection"]]);
+});

@@ -2,9 +2,10 @@ import { parseBankAmountCents } from "../bank-amounts";
 import { type DateOrder, parseBankDate } from "../bank-dates";
 import type { SkipReason, SkippedRow } from "../bank-statement";
 import { findCheckNumber, isSummaryLabel, normalizeText, parseCheckNumber } from "../bank-text";
-import { findColumnIndexes } from "./column-names";
+import { TEXT_ROLES, findColumnIndexes } from "./column-names";
 import type { CsvRecord } from "./csv-records";
 import type { CsvTable, TableRecord } from "./csv-table";
+import { deductFees } from "./deduct-fees";
 import type { Columns } from "./detect-columns";
 import { findSummaryRows } from "./find-summary-rows";
 import { inferSignsFromBalance } from "./infer-signs-from-balance";
@@ -55,7 +56,7 @@ function readRecords(
   { columns, dateOrder }: Mapping,
   skipReasons: (SkipReason | null)[],
 ): (CsvRow | SkipReason)[] {
-  const memoIndexes = findColumnIndexes(table.columnNames, ["description", "payee", "memo"]).filter(
+  const memoIndexes = findColumnIndexes(table.columnNames, TEXT_ROLES).filter(
     (index) => index !== columns.description,
   );
   const usedIndexes = [
@@ -69,7 +70,8 @@ function readRecords(
     records.map(({ cells }, index) => (skipReasons[index] ? [] : cells)),
     columns,
   );
-  const amounts = inferSignsFromBalance(records, columns, writtenAmounts) ?? writtenAmounts;
+  const signedAmounts = inferSignsFromBalance(records, columns, writtenAmounts) ?? writtenAmounts;
+  const amounts = deductFees(table.columnNames, records, columns, signedAmounts);
 
   return records.map(({ cells }, index) => {
     const [description = "", ...memos] = [columns.description, ...memoIndexes]

@@ -72,15 +72,18 @@ describe("rows that are left out", () => {
     expect([result.amounts, result.skips]).toEqual([[-400, -500], [`Line 3: ${reason}`]]);
   });
 
-  test("lists a row whose status is pending", () => {
-    const { skips } = readBankFile([
-      `${HEADER},Status`,
-      "03/13/2026,A,-4.00,Pending",
-      "03/14/2026,B,-5.00,Posted",
-    ]);
+  test.each(["Pending", "Hold", "Memo Post", "Recurring Scheduled Transfer"])(
+    "lists a row whose status is %s",
+    (status) => {
+      const { skips } = readBankFile([
+        `${HEADER},Status`,
+        `03/13/2026,A,-4.00,${status}`,
+        "03/14/2026,B,-5.00,Posted",
+      ]);
 
-    expect(skips).toEqual(["Line 2: notPosted"]);
-  });
+      expect(skips).toEqual(["Line 2: notPosted"]);
+    },
+  );
 
   test("lists a row with both a debit and a credit", () => {
     const { skips } = readBankFile([
