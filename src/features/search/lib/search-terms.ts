@@ -32,16 +32,19 @@ export function isAmountMatch({ amountRange }: SearchTerm, amountCents: number |
   return amountCents >= amountRange.minCents && amountCents <= amountRange.maxCents;
 }
 
+/** The predicate runs for every document at each keystroke, so it calls nothing but `includes`. */
+function createPredicate({ key, amountRange }: SearchTerm): (document: SearchDocument) => boolean {
+  if (amountRange === null) return (document) => document.key.includes(key);
+  const { minCents, maxCents } = amountRange;
+  return ({ key: documentKey, amountCents }) =>
+    documentKey.includes(key) ||
+    (amountCents !== null && amountCents >= minCents && amountCents <= maxCents);
+}
+
 /** Keeps the documents that match every term, by text or by amount. */
 export function filterDocuments(
   documents: SearchDocument[],
   terms: SearchTerm[],
 ): SearchDocument[] {
-  return terms.reduce(
-    (matches, term) =>
-      matches.filter(
-        ({ key, amountCents }) => key.includes(term.key) || isAmountMatch(term, amountCents),
-      ),
-    documents,
-  );
+  return terms.reduce((matches, term) => matches.filter(createPredicate(term)), documents);
 }
