@@ -47,6 +47,12 @@ describe("refusals", () => {
     },
   );
 
+  test("accepts a last row with the only debit and no final line break", () => {
+    const credits = "03/13/2026,Interest,,1.20\n".repeat(3);
+
+    expect(findRefusal(`Date,Payee,Debit,Credit\n${credits}03/14/2026,Shop,4.00,`)).toBeNull();
+  });
+
   test("refuses an OFX download that stops anywhere", () => {
     const lengths = Array.from({ length: OFX_TEXT.length - 9 }, (_, index) => index + 9);
 

@@ -82,11 +82,16 @@ function isTruncated(lastRecord: CsvRecord, completeRecords: CsvRecord[]): boole
   }
   if (completeRecords.every((record) => record.cells.length > cells.length)) return true;
 
-  const hasCents = (record: CsvRecord) => /[.,]\d\d\D*$/.test(record.cells.at(-1) ?? "");
+  const hasCents = (cell = "") => /[.,]\d\d\D*$/.test(cell);
+  // The only debit below credits, or the reverse, rightly leaves the last cell empty.
+  const hasAmountInUnusedColumn = cells.some(
+    (cell, index) => hasCents(cell) && completeRecords.every((record) => !record.cells[index]),
+  );
   return (
     completeRecords.length >= 3 &&
-    completeRecords.every(hasCents) &&
-    !hasCents(lastRecord) &&
+    completeRecords.every((record) => hasCents(record.cells.at(-1))) &&
+    !hasCents(cells.at(-1)) &&
+    !(cells.at(-1) === "" && hasAmountInUnusedColumn) &&
     !text.endsWith('"')
   );
 }

@@ -1,4 +1,5 @@
 import { isBankAmount } from "../bank-amounts";
+import { normalizeText } from "../bank-text";
 import { TEXT_ROLES, findColumnIndexes } from "./column-names";
 import type { CsvRecord } from "./csv-records";
 
@@ -21,6 +22,6 @@ export function joinLastCells(
     );
     if (hasSplitAmount) return record;
     const text = cells.slice(lastIndex).filter(Boolean).join(`${delimiter} `);
-    return { ...record, cells: [...cells.slice(0, lastIndex), text] };
+    return { ...record, cells: [...cells.slice(0, lastIndex), normalizeText(text)] };
   });
 }
