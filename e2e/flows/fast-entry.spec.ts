@@ -49,3 +49,14 @@ test("a year of one monthly benefit takes one form and 4 more taps", async ({ pa
   await expect(page.getByText("$33,228.00 in")).toBeVisible();
   expect(getTapCount()).toBe(4);
 });
+
+test("a year of monthly repeats leaves its button in view on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openPreview(page, "empty", "/money");
+  await enterTransaction(page, BENEFIT_RECEIPT);
+
+  await pressButton(page, /^Social Security/);
+  await pressButton(page, "Repeat monthly");
+
+  await expect(page.getByRole("button", { name: "Add 11 receipts" })).toBeInViewport({ ratio: 1 });
+});

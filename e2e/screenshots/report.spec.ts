@@ -113,7 +113,9 @@ test("balanced, then closed", async ({ page }) => {
   await pressButton(page, "Generate PDF");
   await page.getByText("Mark this period reconciled?").waitFor();
   await captureState(page, "report-offer");
+  const download = page.waitForEvent("download", { timeout: 120_000 });
   await pressButton(page, "Mark reconciled");
+  await (await download).saveAs("screenshots/worksheet-reconciled.pdf");
   await page.getByText("Latest PDF").waitFor({ timeout: 120_000 });
   await page.getByText("Nothing stands out").waitFor();
   await page.getByRole("button", { name: "Search" }).scrollIntoViewIfNeeded();

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
+import { preventValueBreaks } from "@/components/ui/line-breaks";
 
 import { useErrorAnnouncement } from "./use-error-announcement";
 import type { Field } from "./use-field";
@@ -42,7 +43,7 @@ export function FieldFrame({ field, label, hint, isCentered = false, children }:
       )}
       {hint !== undefined && !isReadOnly && (
         <AppText variant="secondary" color="textMuted">
-          {hint}
+          {preventValueBreaks(hint)}
         </AppText>
       )}
     </View>

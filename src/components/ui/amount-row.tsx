@@ -14,7 +14,7 @@ interface AmountRowProps {
 export function AmountRow({ label, amountText, isTotal = false }: AmountRowProps) {
   return (
     <View accessible style={[styles.row, isTotal && styles.total]}>
-      <AppText variant={isTotal ? "bodyStrong" : "body"} style={styles.label}>
+      <AppText variant={isTotal ? "bodyStrong" : "body"} numberOfLines={3} style={styles.label}>
         {label}
       </AppText>
       <AppText variant={isTotal ? "bodyStrong" : "bodyMedium"} isNumeric style={styles.amount}>

@@ -62,8 +62,8 @@ export function Notice({
 const styles = StyleSheet.create((theme) => ({
   notice: (tone: Tone, hasActions: boolean) => ({
     flexDirection: "row",
-    gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.md,
     paddingTop: theme.spacing.md,
     paddingBottom: hasActions ? 0 : theme.spacing.md,
     borderRadius: theme.radius.input,

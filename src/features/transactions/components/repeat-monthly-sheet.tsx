@@ -43,10 +43,19 @@ export function RepeatMonthlySheet({ receiptId, onAdded, onClose }: RepeatMonthl
       {plan && (
         <AppText color="textMuted">
           {newCount > 0
-            ? `From ${plan.receipt.party}, each month up to today or the period’s end. Check these against the bank statement.`
+            ? `From ${plan.receipt.party}, each month up to today or the period’s end. Check the list below against the bank statement.`
             : "There is nothing to add: no later month, up to today or the period’s end, lacks this receipt."}
         </AppText>
       )}
+      <ErrorNotice error={addition.error} />
+      {newCount > 0 && (
+        <Button
+          label={`Add ${formatCount(newCount, "receipt")}`}
+          isBusy={addition.isPending}
+          onPress={() => void addRepeats()}
+        />
+      )}
+      {/* After the button, which a year of rows would push off a small screen. */}
       {plan && plan.repeats.length > 0 && (
         <Card>
           {plan.repeats.map(({ date, isAlreadyEntered }) => (
@@ -59,14 +68,6 @@ export function RepeatMonthlySheet({ receiptId, onAdded, onClose }: RepeatMonthl
             />
           ))}
         </Card>
-      )}
-      <ErrorNotice error={addition.error} />
-      {newCount > 0 && (
-        <Button
-          label={`Add ${formatCount(newCount, "receipt")}`}
-          isBusy={addition.isPending}
-          onPress={() => void addRepeats()}
-        />
       )}
     </Sheet>
   );

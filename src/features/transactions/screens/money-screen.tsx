@@ -22,8 +22,7 @@ const EMPTY_STATES = {
   disbursement: {
     icon: "arrow-up-circle-outline",
     title: "No disbursements yet",
-    message:
-      "Disbursements are money paid out. Each needs a photo of the bill or proof of payment.",
+    message: "Disbursements are money paid out. Each needs a photo of the bill or check.",
   },
 } as const;
 
