@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
-import { useSetAsideRecordSets } from "@/features/backup/hooks/use-set-aside-record-sets";
+import { usePreservedRecordSets } from "@/features/backup/hooks/use-preserved-record-sets";
 import { useSettings } from "@/features/preferences/hooks/use-settings";
 import { formatDate, toCalendarDate } from "@/lib/dates";
 import { useServices } from "@/services/services-context";
@@ -17,7 +17,7 @@ import { SettingsSection } from "../components/settings-section";
 export function SettingsScreen() {
   const { appVersion } = useServices();
   const { lastBackupAt } = useSettings();
-  const hasSetAsideRecords = Boolean(useSetAsideRecordSets().data?.length);
+  const hasPreservedRecords = Boolean(usePreservedRecordSets().data?.length);
   const backupDetail = lastBackupAt
     ? `Last created ${formatDate(toCalendarDate(new Date(lastBackupAt)))}`
     : "No backup created yet";
@@ -39,16 +39,16 @@ export function SettingsScreen() {
         <ListRow
           leading={<IconTile name="refresh-outline" />}
           title="Restore from a backup"
-          hasDivider={hasSetAsideRecords}
+          hasDivider={hasPreservedRecords}
           onPress={() => router.navigate("/restore")}
         />
-        {hasSetAsideRecords && (
+        {hasPreservedRecords && (
           <ListRow
             leading={<IconTile name="file-tray-full-outline" tone="warning" />}
             title="Set-aside records"
             detail="Share or delete them"
             hasDivider={false}
-            onPress={() => router.navigate("/settings/set-aside")}
+            onPress={() => router.navigate("/settings/preserved-records")}
           />
         )}
       </SettingsSection>

@@ -11,13 +11,13 @@ import type { Store } from "@/services/store";
 import { removeTemporaryPath } from "./backup-archive";
 
 /** A record set that failed to open, and that a restore or a new start replaced. */
-export interface SetAsideRecordSet {
+export interface PreservedRecordSet {
   generation: number;
   photoCount: number;
 }
 
 /** Oldest first. */
-export async function listSetAsideRecordSets({ files }: Store): Promise<SetAsideRecordSet[]> {
+export async function listPreservedRecordSets({ files }: Store): Promise<PreservedRecordSet[]> {
   const generations = await listPreservedGenerations(files, await getActiveGeneration(files));
   return Promise.all(
     generations
@@ -30,7 +30,7 @@ export async function listSetAsideRecordSets({ files }: Store): Promise<SetAside
 }
 
 /** Shares the record set's files as they are, in a zip file that has no manifest. */
-export async function shareSetAsideRecordSet(store: Store, generation: number): Promise<void> {
+export async function sharePreservedRecordSet(store: Store, generation: number): Promise<void> {
   // The set's own app lock setting is unreadable, so it is assumed to be on.
   if (!(await verifyOwner(store.deviceAuthenticator, "Share the set-aside records"))) return;
 

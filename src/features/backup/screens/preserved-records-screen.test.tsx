@@ -11,7 +11,7 @@ import { copyServices, listFiles } from "@test/stored-state";
 const CORRUPT_BYTES = new Uint8Array(4096).fill(7);
 
 /** Opens the screen after `setCount` restores, each over a corrupt database with one photo. */
-async function openSetAsideRecords(setCount = 1) {
+async function openPreservedRecords(setCount = 1) {
   const context = await createTestContext();
   await addDisbursement(context);
   const backupBytes = await createBackupBytes(context.store);
@@ -25,14 +25,14 @@ async function openSetAsideRecords(setCount = 1) {
   return services;
 }
 
-test("Settings has no row while nothing is set aside", async () => {
+test("Settings has no row without a preserved record set", async () => {
   await renderApp((await createTestContext()).services, "/settings");
 
   expect(screen.queryByText("Set-aside records")).toBeNull();
 });
 
 test.each([1, 2])("shares the unreadable database and photo of set %i", async (setCount) => {
-  const services = await openSetAsideRecords(setCount);
+  const services = await openPreservedRecords(setCount);
 
   await press("Share as a zip file");
 
@@ -44,7 +44,7 @@ test.each([1, 2])("shares the unreadable database and photo of set %i", async (s
 });
 
 test("shares nothing when authentication fails", async () => {
-  const services = await openSetAsideRecords();
+  const services = await openPreservedRecords();
   services.deviceAuthenticator.shouldSucceed = false;
 
   await press("Share as a zip file");
@@ -53,7 +53,7 @@ test("shares nothing when authentication fails", async () => {
 });
 
 test("reports full storage", async () => {
-  const services = await openSetAsideRecords();
+  const services = await openPreservedRecords();
   jest.spyOn(services.zipArchiver, "create").mockRejectedValue(new StorageFullError());
 
   await press("Share as a zip file");
@@ -62,7 +62,7 @@ test("reports full storage", async () => {
 });
 
 test("deletes only the chosen set", async () => {
-  const services = await openSetAsideRecords(2);
+  const services = await openPreservedRecords(2);
 
   await press("Delete from this phone");
   await press("Delete");
@@ -72,7 +72,7 @@ test("deletes only the chosen set", async () => {
 });
 
 test("deletes nothing on Cancel", async () => {
-  const services = await openSetAsideRecords();
+  const services = await openPreservedRecords();
 
   await press("Delete from this phone");
   await press("Cancel");
@@ -81,7 +81,7 @@ test("deletes nothing on Cancel", async () => {
 });
 
 test("is empty after the last set is deleted", async () => {
-  await openSetAsideRecords();
+  await openPreservedRecords();
 
   await press("Delete from this phone");
   await press("Delete");

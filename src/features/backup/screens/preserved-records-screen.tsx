@@ -15,16 +15,16 @@ import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
 
 import { Introduction } from "../components/introduction";
-import { useSetAsideRecordSets } from "../hooks/use-set-aside-record-sets";
+import { usePreservedRecordSets } from "../hooks/use-preserved-record-sets";
 import {
-  type SetAsideRecordSet,
-  shareSetAsideRecordSet,
-} from "../repositories/set-aside-repository";
+  type PreservedRecordSet,
+  sharePreservedRecordSet,
+} from "../repositories/preserved-records-repository";
 
-function RecordSetSection({ title, recordSet }: { title: string; recordSet: SetAsideRecordSet }) {
+function RecordSetSection({ title, recordSet }: { title: string; recordSet: PreservedRecordSet }) {
   const { dialogs } = useServices();
   const { generation, photoCount } = recordSet;
-  const sharing = useStoreMutation(shareSetAsideRecordSet);
+  const sharing = useStoreMutation(sharePreservedRecordSet);
   const deletion = useStoreMutation(({ files }) => removePreservedRecordSet(files, generation));
 
   async function confirmAndDelete() {
@@ -67,7 +67,7 @@ function RecordSetSection({ title, recordSet }: { title: string; recordSet: SetA
   );
 }
 
-function RecordSetList({ recordSets }: { recordSets: SetAsideRecordSet[] }) {
+function RecordSetList({ recordSets }: { recordSets: PreservedRecordSet[] }) {
   if (recordSets.length === 0) {
     return (
       <EmptyState
@@ -94,8 +94,8 @@ function RecordSetList({ recordSets }: { recordSets: SetAsideRecordSet[] }) {
   );
 }
 
-export function SetAsideScreen() {
-  const query = useSetAsideRecordSets();
+export function PreservedRecordsScreen() {
+  const query = usePreservedRecordSets();
   return (
     <Screen>
       <Stack.Screen options={{ title: "Set-aside records" }} />

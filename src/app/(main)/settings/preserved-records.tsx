@@ -1,0 +1,1 @@
+export { PreservedRecordsScreen as default } from "@/features/backup/screens/preserved-records-screen";

@@ -1,1 +1,0 @@
-export { SetAsideScreen as default } from "@/features/backup/screens/set-aside-screen";
