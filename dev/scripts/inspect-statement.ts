@@ -26,6 +26,8 @@ const USAGE = `Usage: npm run --silent statement:inspect -- FILE [options]
   --account N                 one-based index of the account
   --date-order mdy|dmy|ymd
   --sign normal|reversed      reversed exchanges receipts and disbursements
+  --first-row balance|transaction       for an oldest row that equals its running balance
+  --negative-credits receipts|reversals for a credit column with only negative amounts
   --date-column N             one-based; 0 means none. Likewise --description-column,
                               --check-column, --amount-column, --debit-column,
                               --credit-column, --type-column and --balance-column`;
@@ -36,6 +38,8 @@ const DATE_ORDER_FLAGS: Record<string, DateOrder> = {
   ymd: "yearFirst",
 };
 const SIGN_FLAGS: Record<string, boolean> = { normal: false, reversed: true };
+const FIRST_ROW_FLAGS: Record<string, boolean> = { balance: true, transaction: false };
+const NEGATIVE_CREDIT_FLAGS: Record<string, boolean> = { receipts: false, reversals: true };
 const COLUMN_FLAGS: Record<string, keyof Columns> = {
   "date-column": "date",
   "description-column": "description",
@@ -76,24 +80,36 @@ function parseAnswers(flags: Flags, { accountNames, layout }: StatementReading):
     accountIndex: parseIndex(flags, "account", 1, Math.max(1, accountNames.length)),
     columns: Object.keys(columns).length > 0 ? columns : undefined,
     dateOrder: parseChoice(flags, "date-order", DATE_ORDER_FLAGS),
+    isFirstRowBalance: parseChoice(flags, "first-row", FIRST_ROW_FLAGS),
+    areCreditsReversals: parseChoice(flags, "negative-credits", NEGATIVE_CREDIT_FLAGS),
     isSignReversed: parseChoice(flags, "sign", SIGN_FLAGS),
   };
 }
 
 function describeQuestion(question: Question, reading: StatementReading): string {
   const accounts = reading.accountNames.map((name, index) => `${index + 1} (${name})`).join(", ");
-  const { dateExample, dateOrder } = reading.layout ?? {};
+  const { dateExample, dateOrder, areCreditsReversals } = reading.layout ?? {};
   return {
     accountIndex: `The file has accounts ${accounts}. Using ${reading.accountIndex + 1}; set --account.`,
     columns:
       "The amount column is ambiguous. Set --amount-column, or --debit-column and --credit-column.",
     dateOrder: `The date order of "${dateExample?.text}" is ambiguous. Using ${dateOrder}; set --date-order.`,
+    isFirstRowBalance:
+      "The oldest row can be an opening balance. Using transaction; set --first-row.",
+    areCreditsReversals: `All credits are negative. Using ${areCreditsReversals ? "reversals" : "receipts"}; set --negative-credits.`,
     isSignReversed: `The sign is ambiguous. Using ${reading.isSignReversed ? "reversed" : "normal"}; set --sign.`,
   }[question];
 }
 
 function inspectStatement(): void {
-  const flagNames = ["account", "date-order", "sign", ...Object.keys(COLUMN_FLAGS)];
+  const flagNames = [
+    "account",
+    "date-order",
+    "sign",
+    "first-row",
+    "negative-credits",
+    ...Object.keys(COLUMN_FLAGS),
+  ];
   const { values: flags, positionals } = parseArgs({
     options: Object.fromEntries(flagNames.map((name) => [name, { type: "string" } as const])),
     allowPositionals: true,

@@ -1,6 +1,7 @@
 import { formatDate } from "@/lib/dates";
 import { joinDetails } from "@/lib/text";
 
+import type { BankRow } from "./bank-statement";
 import { maskAccountNumber } from "./bank-text";
 import type { Columns } from "./csv/detect-columns";
 import type { Answers, CsvLayout, Question, StatementReading } from "./statement-reading";
@@ -12,6 +13,8 @@ export interface MappingSetting {
   prompt: string;
   options: { label: string; isSelected: boolean; answers: Answers }[];
 }
+
+type AmountFormatter = (cents: number) => string;
 
 const DATE_ORDER_LABELS = {
   monthFirst: "Month first",
@@ -63,36 +66,72 @@ function getDateOrderSetting({ layout }: StatementReading): MappingSetting[] {
   ];
 }
 
-function getSignSetting(
-  { statement, isSignReversed }: StatementReading,
-  formatCents: (cents: number) => string,
-): MappingSetting[] {
-  const [row] = statement.rows;
-  if (!row) return [];
-  const example = joinDetails([
-    row.description.slice(0, 40),
-    formatCents(Math.abs(row.amountCents)),
-  ]);
-  const options = [-1, 1].map((direction) => {
+function formatExample(row: BankRow, formatCents: AmountFormatter): string {
+  return `“${joinDetails([row.description.slice(0, 40), formatCents(Math.abs(row.amountCents))])}”`;
+}
+
+/** The option that contradicts the sign of `row` inverts `currentValue`. */
+function listDirectionOptions(
+  row: BankRow,
+  question: "isSignReversed" | "areCreditsReversals",
+  currentValue: boolean,
+): MappingSetting["options"] {
+  return [-1, 1].map((direction) => {
     const isSelected = direction === Math.sign(row.amountCents);
     return {
       label: direction < 0 ? "Money paid out" : "Money received",
       isSelected,
-      answers: { isSignReversed: isSelected ? isSignReversed : !isSignReversed },
+      answers: { [question]: isSelected ? currentValue : !currentValue },
     };
   });
-  const prompt = `Was “${example}” paid out or received? The other rows follow from your answer.`;
+}
+
+function getOpeningRowSetting(
+  { layout }: StatementReading,
+  formatCents: AmountFormatter,
+): MappingSetting[] {
+  if (!layout?.possibleOpeningRow) return [];
+  const options = [true, false].map((isFirstRowBalance) => ({
+    label: isFirstRowBalance ? "The opening balance" : "A transaction",
+    isSelected: isFirstRowBalance === layout.isFirstRowBalance,
+    answers: { isFirstRowBalance },
+  }));
+  const prompt = `Is ${formatExample(layout.possibleOpeningRow, formatCents)} the balance that the account already had, or a transaction?`;
+  return [{ question: "isFirstRowBalance", title: "Oldest line", prompt, options }];
+}
+
+function getNegativeCreditSetting(
+  { layout }: StatementReading,
+  formatCents: AmountFormatter,
+): MappingSetting[] {
+  if (!layout?.negativeCreditRow) return [];
+  const row = layout.negativeCreditRow;
+  const options = listDirectionOptions(row, "areCreditsReversals", layout.areCreditsReversals);
+  const prompt = `Was ${formatExample(row, formatCents)} paid out or received? The file lists it as a deposit, but with a minus sign.`;
+  return [{ question: "areCreditsReversals", title: "Deposits with a minus", prompt, options }];
+}
+
+function getSignSetting(
+  { statement, isSignReversed }: StatementReading,
+  formatCents: AmountFormatter,
+): MappingSetting[] {
+  const [row] = statement.rows;
+  if (!row) return [];
+  const options = listDirectionOptions(row, "isSignReversed", isSignReversed);
+  const prompt = `Was ${formatExample(row, formatCents)} paid out or received? The other rows follow from your answer.`;
   return [{ question: "isSignReversed", title: "First transaction", prompt, options }];
 }
 
-/** The account, the date order and the sign, where the file leaves a choice. */
+/** Every setting but the columns, where the file leaves a choice. */
 export function listMappingSettings(
   reading: StatementReading,
-  formatCents: (cents: number) => string,
+  formatCents: AmountFormatter,
 ): MappingSetting[] {
   return [
     ...getAccountSetting(reading),
     ...getDateOrderSetting(reading),
+    ...getOpeningRowSetting(reading, formatCents),
+    ...getNegativeCreditSetting(reading, formatCents),
     ...getSignSetting(reading, formatCents),
   ];
 }
@@ -127,16 +166,22 @@ export function listColumnSettings({
   });
 }
 
-/** An answer about the sign or the date order does not carry over to other columns or accounts. */
+const CLEARED_AMOUNT_ANSWERS: Answers = {
+  isFirstRowBalance: undefined,
+  areCreditsReversals: undefined,
+  isSignReversed: undefined,
+};
+
+/** An answer about the amounts or the date order does not carry over to other columns or accounts. */
 export function mergeAnswers(current: Answers, change: Answers): Answers {
   const merged = { ...current, ...change };
   const { columns, accountIndex } = change;
-  if (accountIndex !== undefined) merged.isSignReversed = undefined;
+  if (accountIndex !== undefined) Object.assign(merged, CLEARED_AMOUNT_ANSWERS);
   if (!columns) return merged;
   merged.columns = { ...current.columns, ...columns };
   if ("date" in columns) merged.dateOrder = undefined;
   if (["amount", "debit", "credit", "direction"].some((field) => field in columns)) {
-    merged.isSignReversed = undefined;
+    Object.assign(merged, CLEARED_AMOUNT_ANSWERS);
   }
   return merged;
 }

@@ -1,5 +1,5 @@
 import type { DateOrder } from "./bank-dates";
-import type { BankStatement } from "./bank-statement";
+import type { BankRow, BankStatement } from "./bank-statement";
 import type { Columns } from "./csv/detect-columns";
 import type { DateOrderDetection } from "./csv/detect-date-order";
 
@@ -8,6 +8,8 @@ export interface Answers {
   accountIndex?: number;
   columns?: Partial<Columns>;
   dateOrder?: DateOrder;
+  isFirstRowBalance?: boolean;
+  areCreditsReversals?: boolean;
   isSignReversed?: boolean;
 }
 
@@ -19,6 +21,12 @@ export interface CsvLayout {
   sampleRows: string[][];
   dateOrder: DateOrder;
   dateExample: DateOrderDetection["example"];
+  /** The oldest row, when it is either an opening balance or the first deposit of a new account. */
+  possibleOpeningRow: BankRow | null;
+  isFirstRowBalance: boolean;
+  /** The first credit, when all credits are negative beside positive debits. */
+  negativeCreditRow: BankRow | null;
+  areCreditsReversals: boolean;
   /** True when the amounts do not explain the running balance, so a column may be misread. */
   hasBalanceMismatch: boolean;
 }
@@ -34,7 +42,14 @@ export interface StatementReading {
   isAmbiguous: Record<Question, boolean>;
 }
 
-const QUESTIONS: Question[] = ["accountIndex", "columns", "dateOrder", "isSignReversed"];
+const QUESTIONS: Question[] = [
+  "accountIndex",
+  "columns",
+  "dateOrder",
+  "isFirstRowBalance",
+  "areCreditsReversals",
+  "isSignReversed",
+];
 
 export function listOpenQuestions({ isAmbiguous }: StatementReading, answers: Answers): Question[] {
   return QUESTIONS.filter((question) => isAmbiguous[question] && answers[question] === undefined);

@@ -76,6 +76,26 @@ describe("the preview", () => {
     expect(screen.getByText("paid out")).toBeOnTheScreen();
   });
 
+  test("asks whether an oldest row that equals its balance is the opening balance", async () => {
+    await openFile([
+      `${HEADER},Balance`,
+      "2026-03-01,ZOSTATOK,100.00,100.00",
+      "2026-03-02,SHOP,-4.00,96.00",
+    ]);
+
+    await press("The opening balance");
+
+    expect(screen.getByText("1 transaction · Mar 2, 2026")).toBeOnTheScreen();
+  });
+
+  test("asks about a credit column with only negative amounts", async () => {
+    await openFile(["Date,Payee,Debit,Credit", "2026-03-02,A,4.00,", "2026-03-03,B,,-20.00"]);
+
+    await press("Money paid out");
+
+    expect(screen.getByText("$24.00")).toBeOnTheScreen();
+  });
+
   test("lets the guardian correct a column", async () => {
     await openFile([`${HEADER},Shop`, "2026-03-02,CARD,-4.00,BAKERY"]);
 

@@ -84,6 +84,28 @@ test("signs unsigned amounts by the running balance after it leaves out the summ
   expect(amounts).toEqual(EXPECTED_AMOUNTS);
 });
 
+describe("an oldest row that equals its running balance", () => {
+  const createLines = (description) => [
+    BALANCE_HEADER,
+    `2026-03-01,${description},1000.00,1000.00`,
+    ...BALANCE_ROWS,
+  ];
+
+  test.each([
+    ["Zostatok", ["isFirstRowBalance"]],
+    ["Deposit", []],
+    ["Opening balance", []],
+  ])("with the wording %s has the questions %j", (description, expectedQuestions) => {
+    expect(readBankFile(createLines(description)).questions).toEqual(expectedQuestions);
+  });
+
+  test("is listed as a summary when the answer says that it is a balance", () => {
+    const { amounts, skips } = readBankFile(createLines("Zostatok"), { isFirstRowBalance: true });
+
+    expect([amounts, skips]).toEqual([EXPECTED_AMOUNTS, ["Line 2: summary"]]);
+  });
+});
+
 describe("transactions that resemble a summary", () => {
   test.each([
     "TOTAL",

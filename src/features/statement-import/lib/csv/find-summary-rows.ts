@@ -1,5 +1,6 @@
 import { sumAmountCents } from "@/lib/money";
 
+import { inferDirection } from "../bank-amounts";
 import { isSummaryLabel } from "../bank-text";
 import { type CsvRow, listChronologicalOrders } from "./running-balance";
 
@@ -86,6 +87,13 @@ function hasCommonAffix(firstText: string, secondText: string): boolean {
   );
 }
 
+/** True when the running balance is zero before `rows[0]`, and null without a running balance. */
+function startsFromZeroBalance(rows: CsvRow[]): boolean | null {
+  const balanceIndex = rows.findIndex(({ balanceCents }) => balanceCents !== null);
+  if (balanceIndex < 0) return null;
+  return sumAmountCents(rows.slice(0, balanceIndex + 1)) === rows[balanceIndex]?.balanceCents;
+}
+
 /**
  * The amounts cannot tell an opening balance from the first deposit of a new account, so the
  * wording of `rows[0]` must agree. `rows` are oldest first.
@@ -98,10 +106,17 @@ function isOpeningBalance(rows: CsvRow[], closingRow: CsvRow | undefined): boole
   ) {
     return false;
   }
-  const balanceIndex = rows.findIndex(({ balanceCents }) => balanceCents !== null);
-  return balanceIndex >= 0
-    ? sumAmountCents(rows.slice(0, balanceIndex + 1)) === rows[balanceIndex]?.balanceCents
-    : sumAmountCents(rows.slice(0, -1)) === closingRow?.amountCents;
+  return (
+    startsFromZeroBalance(rows) ?? sumAmountCents(rows.slice(0, -1)) === closingRow?.amountCents
+  );
+}
+
+/** Returns the oldest of `rows` when its amount fits an opening balance and its wording is unknown. */
+export function findPossibleOpeningRow(rows: CsvRow[]): CsvRow | null {
+  const [orderedRows = []] = listChronologicalOrders(rows);
+  const [row] = orderedRows;
+  if (!row || row.amountCents < 0 || inferDirection(row.description) !== null) return null;
+  return startsFromZeroBalance(orderedRows) ? row : null;
 }
 
 /** Finds the balances and totals among `rows`, which are in file order and have a date and an amount. */

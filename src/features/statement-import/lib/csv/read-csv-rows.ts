@@ -7,7 +7,7 @@ import type { CsvRecord } from "./csv-records";
 import type { CsvTable, TableRecord } from "./csv-table";
 import { deductFees } from "./deduct-fees";
 import type { Columns } from "./detect-columns";
-import { findSummaryRows } from "./find-summary-rows";
+import { findPossibleOpeningRow, findSummaryRows } from "./find-summary-rows";
 import { inferSignsFromBalance } from "./infer-signs-from-balance";
 import { listSkipReasons } from "./list-skip-reasons";
 import { getCell, readAmounts } from "./read-amounts";
@@ -16,8 +16,11 @@ import type { CsvRow } from "./running-balance";
 interface Mapping {
   columns: Columns;
   dateOrder: DateOrder;
+  isFirstRowBalance: boolean;
 }
 
+/** A non-zero amount with a minus sign or parentheses. */
+const NEGATIVE_AMOUNT_PATTERN = /^(?=.*[1-9]).*[-(\u2212]/;
 const MAX_SKIPPED_TEXT_LENGTH = 200;
 const MAX_UNLABELED_CHECK_NUMBER_LENGTH = 5;
 
@@ -98,6 +101,7 @@ function readRecords(
         findCheckNumber(getCell(cells, columns.checkNumber), description) ??
         findUnlabeledCheckNumber(cells, [description, ...memos], usedIndexes),
       balanceCents: parseBankAmountCents(getCell(cells, columns.balance)),
+      isNegativeCredit: amount > 0 && NEGATIVE_AMOUNT_PATTERN.test(getCell(cells, columns.credit)),
     };
   });
 }
@@ -107,10 +111,14 @@ export function readCsvRows(
   table: CsvTable,
   records: TableRecord[],
   mapping: Mapping,
-): { rows: CsvRow[]; skippedRows: SkippedRow[] } {
+): { rows: CsvRow[]; skippedRows: SkippedRow[]; possibleOpeningRow: CsvRow | null } {
   const skipReasons = listSkipReasons(table, records, mapping.columns);
   let results = readRecords(table, records, mapping, skipReasons);
-  const summaryRows = findSummaryRows(results.filter((result) => typeof result !== "string"));
+  const candidateRows = results.filter((result) => typeof result !== "string");
+  const summaryRows = findSummaryRows(candidateRows);
+  const openingRow = findPossibleOpeningRow(candidateRows);
+  const possibleOpeningRow = openingRow && !summaryRows.has(openingRow) ? openingRow : null;
+  if (possibleOpeningRow && mapping.isFirstRowBalance) summaryRows.add(possibleOpeningRow);
   if (summaryRows.size > 0) {
     // The signs are inferred from all amounts, so they are read again without the summaries.
     const finalSkipReasons = results.map((result, index) =>
@@ -122,6 +130,7 @@ export function readCsvRows(
   }
 
   return {
+    possibleOpeningRow,
     rows: results.filter((result) => typeof result !== "string"),
     skippedRows: [
       ...table.preambleRecords.map((record) =>

@@ -6,6 +6,7 @@ import type { Answers, StatementReading } from "../statement-reading";
 import { findColumnIndexes } from "./column-names";
 import type { CsvTable, TableRecord } from "./csv-table";
 import { detectColumns } from "./detect-columns";
+import { detectCreditReversals, reverseNegativeCredits } from "./detect-credit-reversals";
 import { detectDateOrder } from "./detect-date-order";
 import { detectSign } from "./detect-sign";
 import { getCell } from "./read-amounts";
@@ -57,11 +58,19 @@ export function readCsvStatement(table: CsvTable, answers: Answers): StatementRe
   const accounts = splitAccounts(table);
   const accountIndex = answers.accountIndex ?? 0;
 
-  const { rows: writtenRows, skippedRows } = readCsvRows(
-    table,
-    accounts.listRecords(accountIndex),
-    { columns, dateOrder },
-  );
+  const isFirstRowBalance = answers.isFirstRowBalance ?? false;
+  const {
+    rows: parsedRows,
+    skippedRows,
+    possibleOpeningRow,
+  } = readCsvRows(table, accounts.listRecords(accountIndex), {
+    columns,
+    dateOrder,
+    isFirstRowBalance,
+  });
+  const detectedCredits = detectCreditReversals(parsedRows);
+  const areCreditsReversals = answers.areCreditsReversals ?? detectedCredits.areReversals;
+  const writtenRows = areCreditsReversals ? reverseNegativeCredits(parsedRows) : parsedRows;
   const detectedSign = detectSign(table, columns, writtenRows);
   const isSignReversed = answers.isSignReversed ?? detectedSign.isReversed;
   const rows = isSignReversed ? reverseSigns(writtenRows) : writtenRows;
@@ -83,12 +92,18 @@ export function readCsvStatement(table: CsvTable, answers: Answers): StatementRe
       sampleRows: table.sampleRows,
       dateOrder,
       dateExample: detectedOrder.example,
+      possibleOpeningRow,
+      isFirstRowBalance,
+      negativeCreditRow: rows.find(({ isNegativeCredit }) => isNegativeCredit) ?? null,
+      areCreditsReversals,
       hasBalanceMismatch: hasBalanceMismatch(rows),
     },
     isAmbiguous: {
       accountIndex: accounts.names.length > 1,
       columns: detectedColumns.isAmbiguous,
       dateOrder: detectedOrder.isAmbiguous,
+      isFirstRowBalance: possibleOpeningRow !== null,
+      areCreditsReversals: detectedCredits.isAmbiguous,
       isSignReversed: detectedSign.isAmbiguous,
     },
   };

@@ -4,6 +4,8 @@ import type { BankRow, DatedBalance } from "../bank-statement";
 
 export interface CsvRow extends BankRow {
   balanceCents: number | null;
+  /** True for a receipt that the credit column writes as a negative amount. */
+  isNegativeCredit: boolean;
 }
 
 interface BalanceStep {

@@ -127,6 +127,8 @@ export function readOfxStatement(accounts: OfxAccount[], answers: Answers): Stat
       accountIndex: accounts.length > 1,
       columns: false,
       dateOrder: false,
+      isFirstRowBalance: false,
+      areCreditsReversals: false,
       isSignReversed: (isUnsigned || isReversalProposed) && rows.length > 0,
     },
   };
