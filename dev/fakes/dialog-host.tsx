@@ -2,7 +2,6 @@ import { type ReactNode, useSyncExternalStore } from "react";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { formatConfirmationText } from "@/services/dialogs";
 
 import { DialogCard } from "./dialog-card";
 import type { FakeDialogs } from "./fake-dialogs";
@@ -14,7 +13,7 @@ export function DialogHost({ dialogs, children }: { dialogs: FakeDialogs; childr
       {children}
       {dialog && (
         <DialogCard title={dialog.title} onDismiss={() => dialog.respond(false)}>
-          <AppText color="textMuted">{formatConfirmationText(dialog)}</AppText>
+          <AppText color="textMuted">{dialog.message}</AppText>
           <Button
             label={dialog.confirmLabel}
             variant={dialog.isDestructive ? "destructive" : "primary"}

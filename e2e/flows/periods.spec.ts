@@ -33,7 +33,7 @@ test("a whole year: record, reconcile, close, start the next, reopen the first",
     await pressButton(page, "Close period");
     await expect(page.getByText("Close this period?")).toBeVisible();
     await pressButton(page, "Close period");
-    await expect(page.getByText("It ended with $1,074.50.")).toBeVisible();
+    await expect(page.getByText("with the ending balance carried over")).toBeVisible();
   });
 
   await test.step("start the next period", async () => {

@@ -1,15 +1,14 @@
 import { Alert } from "react-native";
 
-import { type Dialogs, formatConfirmationText } from "@/services/dialogs";
+import type { Dialogs } from "@/services/dialogs";
 
 export function createDialogs(): Dialogs {
   return {
-    confirm: (confirmation) =>
+    confirm: ({ title, message, confirmLabel, cancelLabel = "Cancel", isDestructive }) =>
       new Promise((resolve) => {
-        const { title, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
         Alert.alert(
           title,
-          formatConfirmationText(confirmation),
+          message,
           [
             { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
             {

@@ -20,10 +20,8 @@ export function guardStore(store: Store, lock: AppLock): Store {
     dialogs: {
       async confirm(confirmation) {
         await waitUntilUnlocked();
-        // An open iOS alert has its own window, so it stays readable and operable above the lock
-        // screen, and React Native has no call that dismisses it.
-        const isConfirmed = await dialogs.confirm({ ...confirmation, privateDetail: undefined });
-        return isConfirmed && lock.getStatus() === "unlocked";
+        // An open iOS alert has its own window, so it stays operable above the lock screen.
+        return (await dialogs.confirm(confirmation)) && lock.getStatus() === "unlocked";
       },
     },
     documentPicker: {

@@ -1,9 +1,9 @@
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Notice } from "@/components/ui/notice";
 import { showToast } from "@/components/ui/toast";
+import { useConfirmationSheet } from "@/components/ui/use-confirmation-sheet";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import type { Period } from "@/lib/db/schema";
-import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
 
 import { carryOverBalance } from "../repositories/period-repository";
@@ -20,18 +20,16 @@ export function BalanceMismatchNotice({
   previousEndingBalanceCents,
   extraActions = [],
 }: BalanceMismatchNoticeProps) {
-  const { dialogs } = useServices();
+  const { confirm, confirmationSheet } = useConfirmationSheet();
   const formatAmount = useAmountFormatter();
   const update = useStoreMutation(carryOverBalance, "period_saved");
   const beginningText = formatAmount(period.beginningBalanceCents);
   const previousText = formatAmount(previousEndingBalanceCents);
 
   async function confirmAndUpdate() {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await confirm({
       title: "Update the beginning balance?",
-      privateDetail: `It changes from ${beginningText} to ${previousText}.`,
-      message:
-        "It will match the previous period’s ending balance, and this period’s ending balance changes with it.",
+      message: `It changes from ${beginningText} to ${previousText}, and this period’s ending balance changes with it.`,
       confirmLabel: "Update",
     });
     if (isConfirmed && (await update.run(period.id)).isSuccess)
@@ -47,6 +45,7 @@ export function BalanceMismatchNotice({
         actions={period.status === "closed" ? extraActions : [updateAction, ...extraActions]}
       />
       <ErrorNotice error={update.error} />
+      {confirmationSheet}
     </>
   );
 }

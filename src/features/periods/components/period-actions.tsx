@@ -64,6 +64,7 @@ export function PeriodActions({ period, isEmpty }: { period: Period; isEmpty: bo
           />
         )}
       </View>
+      {closing.confirmationSheet}
     </View>
   );
 }

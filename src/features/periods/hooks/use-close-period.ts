@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
+import { useConfirmationSheet } from "@/components/ui/use-confirmation-sheet";
 import { useSettings } from "@/features/preferences/hooks/use-settings";
 import { useStore } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
@@ -13,6 +14,7 @@ import { useSwitchPeriod } from "./use-switch-period";
 export function useClosePeriod() {
   const store = useStore();
   const { currency } = useSettings();
+  const { confirm, confirmationSheet } = useConfirmationSheet();
   const closing = useStoreMutation(closePeriod, "period_closed");
   const switching = useSwitchPeriod();
 
@@ -27,10 +29,10 @@ export function useClosePeriod() {
         summary.differenceCents,
         currency,
       );
-      if (!(await store.dialogs.confirm(confirmation))) return;
+      if (!(await confirm(confirmation))) return;
       if (!(await closing.run(periodId)).isSuccess) return;
 
-      const offer = createNextPeriodOffer(nextPeriod, summary.endingBalanceCents, currency);
+      const offer = createNextPeriodOffer(nextPeriod);
       if (!(await store.dialogs.confirm(offer))) return;
       if (!nextPeriod) router.navigate("/edit/period");
       else if (await switching.switchPeriod(nextPeriod)) router.dismissAll();
@@ -44,6 +46,7 @@ export function useClosePeriod() {
 
   return {
     confirmAndClose,
+    confirmationSheet,
     isPending: flow.isPending,
     error: flow.error ?? closing.error ?? switching.error,
   };

@@ -15,30 +15,22 @@ export function createCloseConfirmation(
   const reason =
     differenceCents === null
       ? "No statement balance has been entered"
-      : "Your records and the statement don’t agree";
+      : `The difference is ${formatAmount(differenceCents, currency)}`;
   return {
     title: "Close without reconciling?",
-    privateDetail:
-      differenceCents === null
-        ? undefined
-        : `The difference is ${formatAmount(differenceCents, currency)}.`,
     message: `${reason}, so the worksheet will be marked unreconciled. ${lockMessage}`,
     confirmLabel: "Close anyway",
   };
 }
 
-export function createNextPeriodOffer(
-  nextPeriod: Period | null,
-  endingBalanceCents: number,
-  currency: Currency,
-): Confirmation {
+/** Contains no amount, because it is shown as a system alert. */
+export function createNextPeriodOffer(nextPeriod: Period | null): Confirmation {
   const offer = nextPeriod
     ? {
         message: `Switch to the next period, ${formatDateRange(nextPeriod)}?`,
         confirmLabel: "Switch period",
       }
     : {
-        privateDetail: `It ended with ${formatAmount(endingBalanceCents, currency)}.`,
         message: "Start the next period with the ending balance carried over?",
         confirmLabel: "Start next period",
       };

@@ -129,7 +129,7 @@ test("names the typed difference before closing the period", async () => {
 
   await press("Close period");
 
-  expect(screen.getByText(/^The difference is −\$4\.50\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^The difference is −\$4\.50,/)).toBeOnTheScreen();
 });
 
 test("is read-only in a closed period until it is reopened", async () => {

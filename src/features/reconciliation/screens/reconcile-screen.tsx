@@ -107,6 +107,7 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
           />
         </>
       )}
+      {closing.confirmationSheet}
     </FormScreen>
   );
 }

@@ -1,13 +1,12 @@
 import { ErrorNotice } from "@/components/ui/error-notice";
 import { Notice } from "@/components/ui/notice";
 import { showToast } from "@/components/ui/toast";
+import { useConfirmationSheet } from "@/components/ui/use-confirmation-sheet";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import { getStatement } from "@/features/reconciliation/repositories/statement-repository";
 import { formatDate } from "@/lib/dates";
 import type { Period } from "@/lib/db/schema";
-import { formatAmountInput } from "@/lib/money";
-import type { Confirmation } from "@/services/dialogs";
-import { useServices } from "@/services/services-context";
+import { formatAmountInput, parseAmountCents } from "@/lib/money";
 import { useStoreMutation, useStoreQuery } from "@/services/store-queries";
 
 import { maskAccountNumber } from "../lib/bank-text";
@@ -17,7 +16,7 @@ import { type FileBalance, applyFileBalance } from "../repositories/comparison-r
 
 /** Renders nothing unless the file establishes the account's balance on the period's last day. */
 export function BalanceOffer({ reading, period }: { reading: StatementReading; period: Period }) {
-  const { dialogs } = useServices();
+  const { confirm, confirmationSheet } = useConfirmationSheet();
   const formatCents = useAmountFormatter();
   const application = useStoreMutation(applyFileBalance);
   const { data: stored } = useStoreQuery(["comparison-statement", period.id], (store) =>
@@ -30,18 +29,15 @@ export function BalanceOffer({ reading, period }: { reading: StatementReading; p
   const fileAccountName = maskAccountNumber(reading.accountNames[reading.accountIndex] ?? "");
   const newAccountName = fileAccountName || `Account ${stored.accounts.length + 1}`;
 
-  const createAction = (
-    label: string,
-    text: Pick<Confirmation, "privateDetail" | "message">,
-    account: FileBalance["account"],
-  ) => {
+  function describeReplacement(balance: string): string {
+    const replacedCents = parseAmountCents(balance);
+    return replacedCents === null ? "" : `, in place of ${formatCents(replacedCents)}`;
+  }
+
+  const createAction = (label: string, message: string, account: FileBalance["account"]) => {
     async function confirmAndApply(cents: number) {
-      const confirmation = {
-        ...text,
-        title: "Use the bank’s balance?",
-        confirmLabel: "Use balance",
-      };
-      if (!(await dialogs.confirm(confirmation))) return;
+      const confirmation = { title: `Use ${amountText}?`, message, confirmLabel: "Use balance" };
+      if (!(await confirm(confirmation))) return;
       const { isSuccess } = await application.run({ period, balanceCents: cents, account });
       if (isSuccess) showToast("Statement balance saved");
     }
@@ -51,35 +47,23 @@ export function BalanceOffer({ reading, period }: { reading: StatementReading; p
   const hasSeveralAccounts = stored.accounts.length > 0 || reading.accountNames.length > 1;
   const actions = hasSeveralAccounts
     ? [
-        ...stored.accounts.map(({ name }, index) =>
+        ...stored.accounts.map(({ name, balance }, index) =>
           createAction(
             `Use for ${name}`,
-            {
-              privateDetail: `${name} will show ${amountText}.`,
-              message:
-                "It replaces that account’s closing balance. The other accounts keep theirs.",
-            },
+            `It becomes the closing balance of ${name}${describeReplacement(balance)}. The other accounts keep theirs.`,
             { index },
           ),
         ),
         createAction(
           "List as a new account",
-          {
-            privateDetail: `${newAccountName} will show ${amountText}.`,
-            message:
-              "It is listed as a new account. The statement balance is then worked out from the listed accounts, so list each of the ward’s accounts.",
-          },
+          `It is listed as ${newAccountName}. The statement balance is then worked out from the listed accounts, so list each of the ward’s accounts.`,
           { name: newAccountName },
         ),
       ]
     : [
         createAction(
           "Use as the statement balance",
-          {
-            privateDetail: `The bank shows ${amountText}.`,
-            message:
-              "It becomes the statement balance. If the ward has other accounts, list each one in Reconcile instead.",
-          },
+          `It becomes the statement balance${describeReplacement(stored.balance)}. If the ward has other accounts, list each one in Reconcile instead.`,
           null,
         ),
       ];
@@ -96,6 +80,7 @@ export function BalanceOffer({ reading, period }: { reading: StatementReading; p
         actions={period.status === "closed" || (isApplied && !hasSeveralAccounts) ? [] : actions}
       />
       <ErrorNotice error={application.error} />
+      {confirmationSheet}
     </>
   );
 }

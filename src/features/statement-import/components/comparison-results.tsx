@@ -96,6 +96,7 @@ export function ComparisonResults({ reading, onShowPreview }: ComparisonResultsP
       footer={
         <>
           <ErrorNotice error={actions.error} />
+          {actions.confirmationSheet}
           <View style={styles.buttons}>
             <View style={styles.button}>
               <Button variant="secondary" label="View file" onPress={onShowPreview} />

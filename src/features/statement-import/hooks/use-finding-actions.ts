@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 
 import { showToast } from "@/components/ui/toast";
+import { useConfirmationSheet } from "@/components/ui/use-confirmation-sheet";
 import { useAmountFormatter } from "@/features/preferences/hooks/use-settings";
 import { formatDate } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
-import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
 
 import type { BankRow } from "../lib/bank-statement";
@@ -15,7 +15,7 @@ import { correctEntryAmount, setDismissals } from "../repositories/comparison-re
 export type FindingActions = ReturnType<typeof useFindingActions>;
 
 export function useFindingActions(periodId: string) {
-  const { dialogs } = useServices();
+  const { confirm, confirmationSheet } = useConfirmationSheet();
   const formatCents = useAmountFormatter();
   const dismissal = useStoreMutation(setDismissals);
   const correction = useStoreMutation(correctEntryAmount);
@@ -28,10 +28,9 @@ export function useFindingActions(periodId: string) {
 
   async function confirmAndCorrect({ entry, row }: Pair) {
     const amountCents = Math.abs(row.amountCents);
-    const isConfirmed = await dialogs.confirm({
-      title: "Use the bank’s amount?",
-      privateDetail: `Your entry for ${entry.party} on ${formatDate(entry.date)} says ${formatCents(entry.amountCents)}, and the bank says ${formatCents(amountCents)}.`,
-      message: "The entry changes to match the bank.",
+    const isConfirmed = await confirm({
+      title: `Change the amount to ${formatCents(amountCents)}?`,
+      message: `Your entry for ${entry.party} on ${formatDate(entry.date)} says ${formatCents(entry.amountCents)}.`,
       confirmLabel: "Change amount",
     });
     if (!isConfirmed) return;
@@ -41,6 +40,7 @@ export function useFindingActions(periodId: string) {
   }
 
   return {
+    confirmationSheet,
     error: dismissal.error ?? correction.error,
     storeKeys: (keys: string[], toastMessage: string) => void changeKeys(keys, true, toastMessage),
     deleteKeys: (keys: string[]) => void changeKeys(keys, false, "Undone"),
