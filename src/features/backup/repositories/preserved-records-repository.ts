@@ -5,6 +5,7 @@ import {
   getPhotosDirectory,
   getRecordSetDirectory,
   listPreservedGenerations,
+  removePreservedRecordSet,
 } from "@/services/record-set";
 import type { Store } from "@/services/store";
 
@@ -29,12 +30,16 @@ export async function listPreservedRecordSets({ files }: Store): Promise<Preserv
   );
 }
 
+function getArchivePath(generation: number): string {
+  return `${CACHE_DIRECTORY}/Wardbook-set-aside-records-${generation}.zip`;
+}
+
 /** Shares the record set's files as they are, in a zip file that has no manifest. */
 export async function sharePreservedRecordSet(store: Store, generation: number): Promise<void> {
   // The set's own app lock setting is unreadable, so it is assumed to be on.
   if (!(await verifyOwner(store.deviceAuthenticator, "Share the set-aside records"))) return;
 
-  const path = `${CACHE_DIRECTORY}/Wardbook-set-aside-records-${generation}.zip`;
+  const path = getArchivePath(generation);
   try {
     await store.zipArchiver.create(getRecordSetDirectory(generation), path);
   } catch (error) {
@@ -42,4 +47,13 @@ export async function sharePreservedRecordSet(store: Store, generation: number):
     throw error;
   }
   await store.shareSheet.share(path, "zip");
+}
+
+/** Also deletes the zip file that sharing left in the cache. */
+export async function deletePreservedRecordSet(
+  { files }: Store,
+  generation: number,
+): Promise<void> {
+  await removePreservedRecordSet(files, generation);
+  await removeTemporaryPath(files, getArchivePath(generation));
 }

@@ -71,6 +71,24 @@ test("deletes only the chosen set", async () => {
   expect([1, 2, 3].map(countFiles)).toEqual([2, 0, 2]);
 });
 
+test("the confirmation names the chosen set", async () => {
+  await openPreservedRecords(2);
+
+  await press("Delete from this phone");
+
+  expect(screen.getByText("Delete “Earlier records 2”?")).toBeOnTheScreen();
+});
+
+test("deletes the shared zip file with its set", async () => {
+  const services = await openPreservedRecords();
+  await press("Share as a zip file");
+
+  await press("Delete from this phone");
+  await press("Delete");
+
+  expect(listFiles(services, "cache")).not.toContainEqual(expect.stringContaining("set-aside"));
+});
+
 test("deletes nothing on Cancel", async () => {
   const services = await openPreservedRecords();
 

@@ -10,7 +10,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { QueryState } from "@/components/ui/query-state";
 import { showToast } from "@/components/ui/toast";
 import { formatCount } from "@/lib/text";
-import { removePreservedRecordSet } from "@/services/record-set";
 import { useServices } from "@/services/services-context";
 import { useStoreMutation } from "@/services/store-queries";
 
@@ -18,6 +17,7 @@ import { Introduction } from "../components/introduction";
 import { usePreservedRecordSets } from "../hooks/use-preserved-record-sets";
 import {
   type PreservedRecordSet,
+  deletePreservedRecordSet,
   sharePreservedRecordSet,
 } from "../repositories/preserved-records-repository";
 
@@ -25,17 +25,17 @@ function RecordSetSection({ title, recordSet }: { title: string; recordSet: Pres
   const { dialogs } = useServices();
   const { generation, photoCount } = recordSet;
   const sharing = useStoreMutation(sharePreservedRecordSet);
-  const deletion = useStoreMutation(({ files }) => removePreservedRecordSet(files, generation));
+  const deletion = useStoreMutation(deletePreservedRecordSet);
 
   async function confirmAndDelete() {
     const isConfirmed = await dialogs.confirm({
-      title: "Delete the set-aside records?",
-      message:
-        "They may have entries and photos that exist nowhere else. The records you use now are not changed. This can’t be undone.",
+      title: `Delete “${title}”?`,
+      message: `Their entries and ${formatCount(photoCount, "photo")} may exist nowhere else. The records you use now are not changed. This can’t be undone.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed && (await deletion.run()).isSuccess) showToast("Set-aside records deleted");
+    if (isConfirmed && (await deletion.run(generation)).isSuccess)
+      showToast("Set-aside records deleted");
   }
 
   return (
