@@ -18,6 +18,8 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** The close button's accessible name. */
+  closeLabel?: string;
   /** Opens at full height, which keeps a text input at the top clear of the keyboard. */
   isTall?: boolean;
   /** False for content that has vertical drags of its own, such as a picker wheel. */
@@ -45,6 +47,7 @@ export function Sheet({
   title,
   onClose,
   children,
+  closeLabel = `Close ${title}`,
   isTall = false,
   hasContentGesture = true,
 }: SheetProps) {
@@ -79,7 +82,7 @@ export function Sheet({
                 <AppText role="heading" variant="title">
                   {title}
                 </AppText>
-                <IconButton icon="close" label={`Close ${title}`} onPress={onClose} />
+                <IconButton icon="close" label={closeLabel} onPress={onClose} />
               </View>
               {children}
             </View>

@@ -7,7 +7,9 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Sheet } from "./sheet";
 
-interface OpenConfirmation extends Confirmation {
+type ConfirmationText = Pick<Confirmation, "title" | "message" | "confirmLabel">;
+
+interface OpenConfirmation extends ConfirmationText {
   resolve: (isConfirmed: boolean) => void;
 }
 
@@ -18,7 +20,7 @@ interface OpenConfirmation extends Confirmation {
 export function useConfirmationSheet() {
   const [open, setOpen] = useState<OpenConfirmation | null>(null);
 
-  function confirm(confirmation: Confirmation): Promise<boolean> {
+  function confirm(confirmation: ConfirmationText): Promise<boolean> {
     Keyboard.dismiss();
     return new Promise((resolve) => setOpen({ ...confirmation, resolve }));
   }
@@ -29,18 +31,10 @@ export function useConfirmationSheet() {
   }
 
   const confirmationSheet = open && (
-    <Sheet title={open.title} onClose={() => respond(false)}>
+    <Sheet title={open.title} closeLabel="Dismiss" onClose={() => respond(false)}>
       <AppText>{open.message}</AppText>
-      <Button
-        label={open.confirmLabel}
-        variant={open.isDestructive ? "destructive" : "primary"}
-        onPress={() => respond(true)}
-      />
-      <Button
-        label={open.cancelLabel ?? "Cancel"}
-        variant="secondary"
-        onPress={() => respond(false)}
-      />
+      <Button label={open.confirmLabel} onPress={() => respond(true)} />
+      <Button label="Cancel" variant="secondary" onPress={() => respond(false)} />
     </Sheet>
   );
   return { confirm, confirmationSheet };
