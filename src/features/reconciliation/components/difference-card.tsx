@@ -10,6 +10,8 @@ import { TONE_COLORS, type Tone } from "@/styles/themes";
 interface DifferenceCardProps {
   differenceCents: number;
   isReconciled?: boolean;
+  /** Points to the hints, because on a small phone this card is the last thing in view. */
+  hasHintsBelow?: boolean;
 }
 
 function getExplanation({ differenceCents, isReconciled }: DifferenceCardProps): string {
@@ -42,7 +44,9 @@ export function DifferenceCard(props: DifferenceCardProps) {
           {amountText}
         </AppText>
       </View>
-      <AppText variant="secondary">{explanation}</AppText>
+      <AppText variant="secondary">
+        {props.hasHintsBelow ? `${explanation} See below for help.` : explanation}
+      </AppText>
     </View>
   );
 }

@@ -74,7 +74,11 @@ function ReconcileForm({ data }: { data: ReconciliationData }) {
       )}
       <StatementFields control={control} period={period} hasBalanceField={!hasAccounts} />
       {differenceCents !== null && (
-        <DifferenceCard differenceCents={differenceCents} isReconciled={isReconciled} />
+        <DifferenceCard
+          differenceCents={differenceCents}
+          isReconciled={isReconciled}
+          hasHintsBelow={!isClosed && differenceCents !== 0}
+        />
       )}
       {!isClosed && (
         <>

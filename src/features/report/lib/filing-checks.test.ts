@@ -56,7 +56,7 @@ test("only a disbursement needs a purpose", () => {
   const transactions = buildTransactions([{}, { type: "receipt" }]);
 
   expect(runChecks({ transactions })).toMatchObject([
-    { title: "1 payment with no purpose", items: [{ route: { params: { id: "t1" } } }] },
+    { title: "1 payment without “What it was for”", items: [{ route: { params: { id: "t1" } } }] },
   ]);
 });
 

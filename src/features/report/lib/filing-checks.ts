@@ -79,7 +79,7 @@ function checkPurposes({ transactions, currency }: FilingSource): FilingCheck {
   const items = transactions
     .filter(({ type, description }) => type === "disbursement" && description === null)
     .map((entry) => toTransactionItem(entry, currency));
-  const title = `${formatCount(items.length, "payment")} with no purpose`;
+  const title = `${formatCount(items.length, "payment")} without “What it was for”`;
   return { kind: "purpose", title, items };
 }
 

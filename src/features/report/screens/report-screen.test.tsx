@@ -132,12 +132,12 @@ describe("Before you file", () => {
     await addDisbursement(context, { description: "", party: "Hair salon", amount: "32.00" });
     await renderApp(context.services, "/report");
 
-    await press(/^2 payments with no purpose/);
+    await press(/^2 payments without “What it was for”/);
     await press(/^Hair salon, Mar 5: \$32\.00/);
     await fillField("What it was for (optional)", "Haircut");
     await press("Save disbursement");
 
-    expect(screen.getByText("1 payment with no purpose")).toBeOnTheScreen();
+    expect(screen.getByText("1 payment without “What it was for”")).toBeOnTheScreen();
   });
 
   test("says in one line when nothing stands out", async () => {

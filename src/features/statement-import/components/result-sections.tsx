@@ -23,6 +23,11 @@ interface ResultSectionsInput {
 export function createResultSections(input: ResultSectionsInput): Section[] {
   const { comparison, dismissalKeys, actions, isReadOnly } = input;
   const { getRowKey, suggestions } = comparison;
+  const hasFindings = [
+    comparison.amountDifferences,
+    comparison.unmatchedRows,
+    comparison.unmatchedEntries,
+  ].some((findings) => findings.length > 0);
   const getKey = (verdict: "same" | "different", { entry, row }: Pair) =>
     getPairKey(verdict, entry, getRowKey(row));
 
@@ -103,7 +108,7 @@ export function createResultSections(input: ResultSectionsInput): Section[] {
     createSection(suggestions, renderSuggestion, {
       title: "Probably the same",
       help: "The amounts agree and the dates are close, but the bank’s text doesn’t name your payer or payee.",
-      isInitiallyCollapsed: suggestions.length > 10,
+      isInitiallyCollapsed: hasFindings && suggestions.length > 10,
       action: !isReadOnly && suggestions.length > 1 && (
         <Button
           variant="secondary"

@@ -126,6 +126,24 @@ describe("the results", () => {
     );
   });
 
+  test.each([
+    ["open when nothing else needs attention", [], true],
+    ["collapsed beside a finding", ["2026-06-01,FEE,-99.00"], false],
+  ])("have many suggestions %s", async (_name, extraLines, isExpanded) => {
+    const amounts = Array.from({ length: 11 }, (_, index) => `${index + 1}.00`);
+    for (const amount of amounts) await addDisbursement(context, { amount });
+
+    await compareFile([
+      HEADER,
+      ...amounts.map((amount) => `2026-03-05,POS 77,-${amount}`),
+      ...extraLines,
+    ]);
+
+    expect(
+      screen.getByRole("button", { name: "Probably the same, 11", expanded: isExpanded }),
+    ).toBeOnTheScreen();
+  });
+
   test("show both amounts, and correct the entry after a confirmation", async () => {
     await addDisbursement(context);
     await compareFile(PHARMACY_LINES);

@@ -29,6 +29,20 @@ export function WardFields({ control }: { control: Control<WardFormValues> }) {
       />
       <TextField
         control={control}
+        name="guardianName"
+        label="Your name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ChoiceField
+        control={control}
+        name="guardianRole"
+        label="Your role"
+        hint="Use the title on the court’s order."
+        options={toOptions(GUARDIAN_ROLE_LABELS)}
+      />
+      <TextField
+        control={control}
         name="caseNumber"
         label="Case number (optional)"
         autoCapitalize="characters"
@@ -38,22 +52,8 @@ export function WardFields({ control }: { control: Control<WardFormValues> }) {
         control={control}
         name="courtName"
         label="Court (optional)"
-        autoCapitalize="words"
-      />
-      <TextField
-        control={control}
-        name="guardianName"
-        label="Your name"
-        autoCapitalize="words"
-        autoCorrect={false}
         isLast
-      />
-      <ChoiceField
-        control={control}
-        name="guardianRole"
-        label="Your role"
-        hint="Use the title on the court’s order."
-        options={toOptions(GUARDIAN_ROLE_LABELS)}
+        autoCapitalize="words"
       />
     </>
   );
