@@ -30,3 +30,13 @@ export function findMaxBy<Item>(
 export function countWhere<Item>(items: readonly Item[], predicate: (item: Item) => boolean) {
   return items.reduce((count, item) => count + Number(predicate(item)), 0);
 }
+
+/** Returns a function that gives the number of `items` with a key. */
+export function countBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key) {
+  const counts = new Map<Key, number>();
+  for (const item of items) {
+    const key = getKey(item);
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
+  return (key: Key) => counts.get(key) ?? 0;
+}

@@ -10,7 +10,7 @@ export interface Assignment<Entry, Row, AssignmentEdge> {
   addEntry(entry: Entry, edges: AssignmentEdge[]): void;
   listEdges(): AssignmentEdge[];
   isEntryFree(entry: Entry): boolean;
-  isRowFree(row: Row): boolean;
+  getEdge(row: Row): AssignmentEdge | undefined;
 }
 
 /** Bounds the work for one entry, so that a file of identical rows takes linear time. */
@@ -97,6 +97,6 @@ export function createAssignment<Entry, Row, E extends Edge<Entry, Row>>(): Assi
     addEntry,
     listEdges: () => [...pairByEntry.values()],
     isEntryFree: (entry) => !pairByEntry.has(entry),
-    isRowFree: (row) => !pairByRow.has(row),
+    getEdge: (row) => pairByRow.get(row),
   };
 }

@@ -1,5 +1,5 @@
 import { findMaxBy } from "../collections";
-import type { EntryItem, ItemPair, RowItem } from "./match-items";
+import { CHECK_ALIAS_KEY, type EntryItem, type ItemPair, type RowItem } from "./match-items";
 import { listIntendedAmounts } from "./mistyped-amounts";
 import { createRowIndex } from "./row-index";
 
@@ -46,26 +46,39 @@ export function pairByCheckNumber(
   });
 }
 
-/** Each function returns the rows that could be an entry's. */
+/**
+ * Each function returns the rows that could be an entry's. `usualAliasKey` is the bank's usual text
+ * for the entry's payee, which narrows a crowded window.
+ */
 export function createCandidateFinder(rows: RowItem[]) {
   const amounts = new Set(rows.map(({ amountCents }) => amountCents));
   const checks = createRowIndex(rows, (row) => (row.isCheck ? [row.amountCents] : []));
   const others = createRowIndex(rows, (row) => (row.isCheck ? [] : [row.amountCents]));
-  const byAmountAndToken = createRowIndex(rows, ({ amountCents, payeeTokens, hasUniqueAmount }) =>
-    hasUniqueAmount ? [] : payeeTokens.map((token) => amountCents + token),
+  const byAmountAndPayee = createRowIndex(rows, ({ amountCents, payee, aliasKey }) =>
+    others.countRows(amountCents) + checks.countRows(amountCents) > MAX_UNFILTERED_ROW_COUNT
+      ? [`${amountCents}=${aliasKey}`, ...payee.tokens.map((token) => amountCents + token)]
+      : [],
   );
 
-  /** Among many rows of one amount, only those with the payee's rarest word are candidates. */
-  function findPayeeRows({ payeeTokens, day }: EntryItem, amountCents: number): RowItem[] {
-    const keys = payeeTokens.map((token) => amountCents + token);
-    const key = findMaxBy(keys, (someKey) => -(byAmountAndToken.countRows(someKey) || Infinity));
-    return byAmountAndToken.findRows(key ?? "", day, MAX_CARD_DELAY_DAYS);
+  /** Returns the rows with the payee's usual text, or else with its rarest word. */
+  function findPayeeRows({ payee, day }: EntryItem, amountCents: number, usualAliasKey?: string) {
+    if (usualAliasKey === CHECK_ALIAS_KEY) {
+      return checks.findRows(amountCents, day, MAX_CHECK_DELAY_DAYS);
+    }
+    const keys = payee.tokens.map((token) => amountCents + token);
+    const key =
+      usualAliasKey === undefined
+        ? findMaxBy(keys, (someKey) => -(byAmountAndPayee.countRows(someKey) || Infinity))
+        : `${amountCents}=${usualAliasKey}`;
+    return byAmountAndPayee.findRows(key ?? "", day, MAX_CARD_DELAY_DAYS);
   }
 
-  function findRowsOfAmount(entry: EntryItem, amountCents: number): RowItem[] {
+  function findRowsOfAmount(entry: EntryItem, amountCents: number, usualAliasKey?: string) {
     const otherRows = others.findRows(amountCents, entry.day, MAX_CARD_DELAY_DAYS);
     const payeeRows =
-      otherRows.length > MAX_UNFILTERED_ROW_COUNT ? findPayeeRows(entry, amountCents) : [];
+      otherRows.length > MAX_UNFILTERED_ROW_COUNT
+        ? findPayeeRows(entry, amountCents, usualAliasKey)
+        : [];
     const candidates =
       payeeRows.length > 0
         ? payeeRows
@@ -76,19 +89,20 @@ export function createCandidateFinder(rows: RowItem[]) {
   }
 
   return {
-    findByAmount: (entry: EntryItem) => findRowsOfAmount(entry, entry.amountCents),
-    findByTypingError: (entry: EntryItem) =>
+    findByAmount: (entry: EntryItem, usualAliasKey?: string) =>
+      findRowsOfAmount(entry, entry.amountCents, usualAliasKey),
+    findByTypingError: (entry: EntryItem, usualAliasKey?: string) =>
       listIntendedAmounts(entry.amountCents)
         .filter((amountCents) => amounts.has(amountCents))
-        .flatMap((amountCents) => findRowsOfAmount(entry, amountCents)),
+        .flatMap((amountCents) => findRowsOfAmount(entry, amountCents, usualAliasKey)),
   };
 }
 
 /** Returns a function that finds rows of an entry's payee and type, a few days from its date. */
 export function createPayeeFinder(rows: RowItem[]): (entry: EntryItem) => RowItem[] {
-  const byToken = createRowIndex(rows, ({ payeeTokens }) => payeeTokens);
+  const byToken = createRowIndex(rows, ({ payee }) => payee.tokens);
   return (entry) =>
-    entry.payeeTokens
+    entry.payee.tokens
       .flatMap((token) => byToken.findRows(token, entry.day, MAX_OTHER_AMOUNT_DELAY_DAYS))
       .filter(
         (row) =>

@@ -2,52 +2,9 @@ import fc from "fast-check";
 
 import { addCalendarDays } from "@/lib/dates";
 
-import { buildTransactions } from "@test/transactions";
+import { type Line, compareLines } from "@test/comparison-lines";
 
-import { compareStatement } from "./compare-statement";
 import { getEntryKey, getPairKey } from "./comparison-keys";
-
-const PERIOD = { startDate: "2026-01-01", endDate: "2026-12-31" };
-
-/** Each line is [date, payee, signed cents, check number]. A date without a year is in 2026. */
-type Line = [string, string, number, string?];
-
-function compareLines(
-  entryLines: Line[],
-  rowLines: Line[],
-  { dateRange = PERIOD, dismissalKeys = [] } = {},
-) {
-  const toDate = (date: string) => date.padStart(10, "2026-");
-  const entries = buildTransactions(
-    entryLines.map(([date, party, cents, reference = null]) => ({
-      date: toDate(date),
-      party,
-      type: cents > 0 ? "receipt" : "disbursement",
-      amountCents: Math.abs(cents),
-      reference,
-    })),
-  );
-  const rows = rowLines.map(([date, description, amountCents, checkNumber = null]) => ({
-    date: toDate(date),
-    description,
-    amountCents,
-    checkNumber,
-    memo: "",
-  }));
-  const comparison = compareStatement({
-    statement: { rows, dateRange },
-    entries,
-    period: PERIOD,
-    dismissalKeys,
-  });
-
-  const describeItem = (item) =>
-    item.row ? `${describeItem(item.entry)} ${describeItem(item.row)}` : item.date.slice(5);
-  const lists = Object.entries(comparison)
-    .filter(([, value]) => Array.isArray(value) && value.length > 0)
-    .map(([name, items]) => [name, items.map(describeItem)]);
-  return { comparison, entries, rows, lists: Object.fromEntries(lists) };
-}
 
 describe("faults reported against other finance apps", () => {
   test("matches the nearer of two equal rows, and reports the other", () => {
@@ -253,36 +210,4 @@ test("puts every entry and every row in exactly one list", () => {
   });
 
   fc.assert(property, { seed: 6, numRuns: 200 });
-});
-
-describe("evidence besides the posting date", () => {
-  test("a purchase date in the bank's text decides between equal payments", () => {
-    const { lists } = compareLines(
-      [["03-02", "Senior Ride", -2500]],
-      [
-        ["03-03", "PURCHASE AUTHORIZED ON 02/27 SENIOR RIDE", -2500],
-        ["03-06", "PURCHASE AUTHORIZED ON 03/02 SENIOR RIDE", -2500],
-      ],
-    );
-
-    expect(lists).toEqual({ matches: ["03-02 03-06"], unmatchedRows: ["03-03"] });
-  });
-
-  test("a gap in the check numbers identifies the unnumbered check that has not cleared", () => {
-    const { lists } = compareLines(
-      [
-        ["03-02", "Maple Court", -395_000, "101"],
-        ["03-03", "Aide", -15_000],
-        ["03-10", "Aide", -15_000],
-        ["03-17", "Aide", -15_000],
-      ],
-      [
-        ["03-04", "CHECK 101", -395_000, "101"],
-        ["03-18", "CHECK 102", -15_000, "102"],
-        ["03-19", "CHECK 104", -15_000, "104"],
-      ],
-    );
-
-    expect(lists.unmatchedEntries).toEqual(["03-10"]);
-  });
 });

@@ -1,5 +1,6 @@
 import { type DateRange, isDateInRange } from "@/lib/dates";
 import type { Transaction } from "@/lib/db/schema";
+import { groupBy } from "@/lib/group-by";
 
 import type { BankRow, BankStatement } from "../bank-statement";
 import { countWhere } from "../collections";
@@ -11,6 +12,7 @@ import {
 } from "./comparison-keys";
 import { type EntryItem, type ItemPair, type RowItem, createMatchItems } from "./match-items";
 import { pairItems } from "./pair-items";
+import { measurePayeeOverlap } from "./payee-text";
 
 export interface ComparisonInput {
   statement: Pick<BankStatement, "rows" | "dateRange">;
@@ -44,7 +46,19 @@ export interface Comparison {
 }
 
 function partition<Item>(items: Item[], predicate: (item: Item) => boolean): [Item[], Item[]] {
-  return [items.filter(predicate), items.filter((item) => !predicate(item))];
+  const groups = groupBy(items, predicate);
+  return [groups.get(true) ?? [], groups.get(false) ?? []];
+}
+
+function hasEqualAmounts({ entry, row }: ItemPair): boolean {
+  return entry.amountCents === row.amountCents;
+}
+
+function isCertain({ entry, row }: ItemPair): boolean {
+  return (
+    (entry.checkNumber !== null && entry.checkNumber === row.checkNumber) ||
+    measurePayeeOverlap(entry.payee, row.payee) > 0
+  );
 }
 
 export function compareStatement(input: ComparisonInput): Comparison {
@@ -56,8 +70,7 @@ export function compareStatement(input: ComparisonInput): Comparison {
     rejectedEntryIds.has(entry.id) &&
     dismissalKeys.has(getPairKey("different", entry, getRowKey(row)));
 
-  const { entryItems, rowItems } = createMatchItems(input.entries, statement);
-  const result = pairItems({ entries: entryItems, rows: rowItems }, isRejected);
+  const result = pairItems(createMatchItems(input.entries, statement), isRejected);
 
   const isInPeriod = ({ date }: Transaction | BankRow) => isDateInRange(date, period);
   const toPairs = (itemPairs: ItemPair[]): Pair[] =>
@@ -65,11 +78,13 @@ export function compareStatement(input: ComparisonInput): Comparison {
       .sort((first, second) => first.entry.day - second.entry.day)
       .map(({ entry, row }) => ({ entry: entry.source, row: row.source }))
       .filter(({ entry, row }) => isInPeriod(entry) || isInPeriod(row));
-  const [confirmedPairs, suggestions] = partition(
-    result.suggestions,
-    ({ entry, row }) =>
-      dismissalKeys.size > 0 &&
-      dismissalKeys.has(getPairKey("same", entry.source, getRowKey(row.source))),
+  const isConfirmed = ({ entry, row }: ItemPair) =>
+    dismissalKeys.size > 0 &&
+    dismissalKeys.has(getPairKey("same", entry.source, getRowKey(row.source)));
+  const [equalPairs, amountDifferences] = partition(result.pairs, hasEqualAmounts);
+  const [matches, suggestions] = partition(
+    equalPairs,
+    (pair) => isCertain(pair) || isConfirmed(pair),
   );
 
   const freeRows = result.rows.map(({ source }) => source);
@@ -88,9 +103,9 @@ export function compareStatement(input: ComparisonInput): Comparison {
   );
 
   return {
-    matches: toPairs([...result.matches, ...confirmedPairs]),
+    matches: toPairs(matches),
     suggestions: toPairs(suggestions),
-    amountDifferences: toPairs(result.amountDifferences),
+    amountDifferences: toPairs(amountDifferences),
     unmatchedRows,
     unmatchedEntries,
     dismissedRows,

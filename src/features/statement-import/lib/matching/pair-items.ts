@@ -1,114 +1,104 @@
+import { createAmountFrequencies } from "./amount-frequencies";
 import { createAssignment } from "./assignment";
 import { createCandidateFinder, createPayeeFinder, pairByCheckNumber } from "./candidate-rows";
-import { reconstructCheckbook } from "./check-sequence";
-import type { EntryItem, ItemPair, RowItem } from "./match-items";
-import {
-  type PairStatistics,
-  createPairStatistics,
-  measurePayeeOverlap,
-  scorePair,
-} from "./pair-scores";
+import { applyCheckOrder } from "./check-order";
+import type { EntryItem, ItemPair, MatchItems, RowItem, ScoredPair } from "./match-items";
+import { memoize } from "./memoize";
+import { type EntryScorer, createScorerFactory } from "./pair-scores";
+import { createPayeeStatistics } from "./payee-statistics";
+import { listSeriesGaps } from "./series-gaps";
 
-interface ScoredPair extends ItemPair {
-  score: number;
-}
+/** This many entries show each regular payee's bank text and posting delay. */
+const MAX_TRIAL_ENTRY_COUNT = 1000;
 
-const TYPING_ERROR_COST = 10;
-/** Pairs that nothing competes with are kept, however unlikely, when they fit the date window. */
-const MIN_SCORE = 0.01;
-const MIN_KNOWN_PAYEE_PAIR_COUNT = 2;
-
-/** A file without stated dates starts at its first row, which can follow a closed weekend. */
-function isInsideFile({ daysAfterFileStart, weekdaysUntilFileEnd }: EntryItem): boolean {
-  return daysAfterFileStart >= -3 && weekdaysUntilFileEnd >= 0;
-}
-
-function createScoredPair(entry: EntryItem, row: RowItem, statistics: PairStatistics): ScoredPair {
-  const amountCost = entry.amountCents === row.amountCents ? 0 : TYPING_ERROR_COST;
-  const score = scorePair(entry, row, statistics) - amountCost;
-  const isRaised = score < MIN_SCORE && (row.hasUniqueAmount || isInsideFile(entry));
-  return { entry, row, score: isRaised ? MIN_SCORE : score };
-}
-
-/** A row such as "CHECK 1187" or "DEPOSIT" names nobody, so it contradicts no payee. */
-function mayHaveSamePayee(entry: EntryItem, row: RowItem, statistics: PairStatistics): boolean {
-  if (measurePayeeOverlap(entry, row) > 0) return true;
-  const { aliasCount, payeeCount } = statistics.countAliasPairs(entry, row);
-  const isUnnamed = row.payeeTokens.length === 0;
-  if (aliasCount > (isUnnamed ? 0 : payeeCount / 4)) return true;
-  const isNewPayee = payeeCount < MIN_KNOWN_PAYEE_PAIR_COUNT;
-  return isNewPayee && (isUnnamed || statistics.isCategoryAlias(entry, row));
-}
-
-function classifyPairs(pairs: ItemPair[]) {
-  const equalPairs = pairs.filter(({ entry, row }) => entry.amountCents === row.amountCents);
-  const isCertain = ({ entry, row }: ItemPair) =>
-    (entry.checkNumber !== null && entry.checkNumber === row.checkNumber) ||
-    measurePayeeOverlap(entry, row) > 0;
-  return {
-    matches: equalPairs.filter(isCertain),
-    suggestions: equalPairs.filter((pair) => !isCertain(pair)),
-    amountDifferences: pairs.filter(({ entry, row }) => entry.amountCents !== row.amountCents),
-  };
-}
-
-/** Pairs entries and rows one to one. Both lists must be sorted by day. */
+/** Pairs entries and rows one to one, and returns the pairs and the items that remain. */
 export function pairItems(
-  items: { entries: EntryItem[]; rows: RowItem[] },
+  items: MatchItems,
   isRejected: (entry: EntryItem, row: RowItem) => boolean,
 ) {
-  const checkPairs = pairByCheckNumber(items.entries, items.rows, isRejected);
-  const checkItems = new Set(checkPairs.flatMap(({ entry, row }) => [entry, row]));
-  const entries = items.entries.filter((entry) => !checkItems.has(entry));
-  const rows = items.rows.filter((row) => !checkItems.has(row));
-
+  const numberedPairs = pairByCheckNumber(items.entries, items.rows, isRejected);
+  const numberedItems = new Set(numberedPairs.flatMap(({ entry, row }) => [entry, row]));
+  const entriesAndGaps = [...items.entries, ...listSeriesGaps(items.entries)].sort(
+    (first, second) => first.day - second.day,
+  );
+  const entries = entriesAndGaps.filter((entry) => !numberedItems.has(entry));
+  const rows = items.rows.filter((row) => !numberedItems.has(row));
   const finder = createCandidateFinder(rows);
-  const candidates = new Map(entries.map((entry) => [entry, finder.findByAmount(entry)]));
+  const frequencies = createAmountFrequencies(items);
 
-  function createPairing(statistics: PairStatistics) {
-    const assignment = createAssignment<EntryItem, RowItem, ScoredPair>();
-    function addEntry(entry: EntryItem, entryRows: RowItem[]): void {
-      const allowedRows = entryRows.filter((row) => !isRejected(entry, row));
-      assignment.addEntry(
-        entry,
-        allowedRows.map((row) => createScoredPair(entry, row, statistics)),
-      );
-    }
-    for (const [entry, entryRows] of candidates) addEntry(entry, entryRows);
-    return {
-      addEntry,
-      listPairs: () => [...checkPairs, ...assignment.listEdges()],
-      listFreeEntries: () => entries.filter(assignment.isEntryFree),
-      listFreeRows: () => rows.filter(assignment.isRowFree),
-    };
+  function learnScorers(pairs: ItemPair[]) {
+    return createScorerFactory(items, frequencies, createPayeeStatistics(pairs));
   }
 
-  // A trial pairing is mostly right. It shows that "AMZN MKTP" stands for "Amazon" and how fast
-  // each payee posts, which keeps different payees with equal amounts apart in the final one.
-  const trialPairs = createPairing(
-    createPairStatistics(checkPairs, { entryIndexes: new Map(), positions: new Map() }),
-  ).listPairs();
-  const statistics = createPairStatistics(
-    trialPairs,
-    reconstructCheckbook(items.entries, items.rows, trialPairs),
-  );
-  const pairing = createPairing(statistics);
+  function scoreRows(scorer: EntryScorer, candidates: RowItem[]): ScoredPair[] {
+    return candidates.filter((row) => !isRejected(scorer.entry, row)).map(scorer.scoreRow);
+  }
+
+  /** Mostly right, and enough to show that "AMZN MKTP" stands for "Amazon" and how fast it posts. */
+  function listTrialPairs(): ItemPair[] {
+    const trial = createAssignment<EntryItem, RowItem, ScoredPair>();
+    const createScorer = learnScorers(numberedPairs);
+    let entryCount = 0;
+    for (const entry of entries) {
+      const candidates = entry.isGap ? [] : finder.findByAmount(entry);
+      if (candidates.length === 0) continue;
+      trial.addEntry(entry, scoreRows(createScorer(entry), candidates));
+      entryCount += 1;
+      if (entryCount === MAX_TRIAL_ENTRY_COUNT) break;
+    }
+    return trial.listEdges();
+  }
+
+  const getScorer = memoize(learnScorers([...numberedPairs, ...listTrialPairs()]));
+
+  /** Only an entry whose row must be in the file is compared with rows of other amounts. */
+  function needsRow({ isGap, businessDay }: EntryItem): boolean {
+    return !isGap && businessDay >= items.firstBusinessDay && businessDay <= items.lastBusinessDay;
+  }
+
+  const findMistypedRows = memoize((entry: EntryItem) => {
+    const { usualAliasKey, mayHaveSamePayee } = getScorer(entry);
+    return finder.findByTypingError(entry, usualAliasKey).filter(mayHaveSamePayee);
+  });
+
+  function listCandidatePairs(entry: EntryItem): ScoredPair[] {
+    const scorer = getScorer(entry);
+    const equalRows = finder.findByAmount(entry, scorer.usualAliasKey);
+    const isMistyped = equalRows.length === 0 && needsRow(entry);
+    return scoreRows(scorer, isMistyped ? findMistypedRows(entry) : equalRows);
+  }
+
+  const candidatePairs = new Map(entries.map((entry) => [entry, listCandidatePairs(entry)]));
+  applyCheckOrder([...candidatePairs.values()].flat(), {
+    entries: entriesAndGaps,
+    rows: items.rows,
+    numberedPairs,
+    likelyChecks: new Set(entriesAndGaps.filter((entry) => getScorer(entry).isLikelyCheck)),
+  });
+  const assignment = createAssignment<EntryItem, RowItem, ScoredPair>();
+  for (const [entry, pairs] of candidatePairs) assignment.addEntry(entry, pairs);
+
+  function listFreeEntries(): EntryItem[] {
+    return entries.filter((entry) => !entry.isGap && assignment.isEntryFree(entry));
+  }
+
+  function listFreeRows(): RowItem[] {
+    return rows.filter((row) => assignment.getEdge(row)?.entry.isGap ?? true);
+  }
 
   function retryFreeEntries(findRows: (entry: EntryItem) => RowItem[]): void {
-    for (const entry of pairing.listFreeEntries().filter(isInsideFile)) {
-      pairing.addEntry(entry, findRows(entry));
+    for (const entry of listFreeEntries().filter(needsRow)) {
+      assignment.addEntry(entry, scoreRows(getScorer(entry), findRows(entry)));
     }
   }
   // A crowded window gave an entry only some of its rows, so the others may still be free.
-  retryFreeEntries(createCandidateFinder(pairing.listFreeRows()).findByAmount);
-  retryFreeEntries((entry) =>
-    finder.findByTypingError(entry).filter((row) => mayHaveSamePayee(entry, row, statistics)),
-  );
-  retryFreeEntries(createPayeeFinder(pairing.listFreeRows()));
+  retryFreeEntries(createCandidateFinder(listFreeRows()).findByAmount);
+  retryFreeEntries(findMistypedRows);
+  retryFreeEntries(createPayeeFinder(listFreeRows()));
 
   return {
-    ...classifyPairs(pairing.listPairs()),
-    entries: pairing.listFreeEntries(),
-    rows: pairing.listFreeRows(),
+    pairs: [...numberedPairs, ...assignment.listEdges().filter(({ entry }) => !entry.isGap)],
+    entries: listFreeEntries(),
+    rows: listFreeRows(),
   };
 }

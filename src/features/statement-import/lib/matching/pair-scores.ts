@@ -1,133 +1,123 @@
-/** Scores and costs are natural logarithms of rough likelihood ratios, so they add up. */
-import { groupBy } from "@/lib/group-by";
+/**
+ * A pair's score is the natural logarithm of a likelihood ratio: that the entry and the row are
+ * one payment, against neither having a counterpart. The scores of separate pairs add up.
+ */
+import type { AmountFrequencies } from "./amount-frequencies";
+import type { EntryItem, MatchItems, RowItem, ScoredPair } from "./match-items";
+import { memoize } from "./memoize";
+import type { PayeeProfile, PayeeStatistics } from "./payee-statistics";
+import { measurePayeeOverlap } from "./payee-text";
+import { CHECK_DELAYS, UNIFORM_DELAYS, getPurchaseOffsetProbability } from "./posting-delays";
 
-import type { Checkbook } from "./check-sequence";
-import type { EntryItem, ItemPair, RowItem } from "./match-items";
+/** Scores the candidate rows of one entry. */
+export interface EntryScorer {
+  entry: EntryItem;
+  usualAliasKey: string | undefined;
+  isLikelyCheck: boolean;
+  /** False when the row's text speaks against a pair whose amounts differ. */
+  mayHaveSamePayee(row: RowItem): boolean;
+  scoreRow(row: RowItem): ScoredPair;
+}
 
-/** About one row or entry in a thousand has no counterpart. */
-const UNPAIRED_COST = 7;
-const UNPAIRED_DUPLICATE_COST = 4;
-const PAYEE_WORD_SCORE = 4;
-const EARLY_POSTING_COST = 3;
+/** How often the records have each fault. */
+const MISSING_ENTRY_PROBABILITY = 0.001;
+const EXTRA_ENTRY_PROBABILITY = 0.001;
+const MISTYPED_AMOUNT_PROBABILITY = 0.0002;
+/** For an entry that repeats a recent one. */
+const DUPLICATE_PROBABILITY = 0.03;
+/** A gap in a series is this many times more often a skipped payment than a missing entry. */
+const SKIPPED_PAYMENT_ODDS = 30;
+
+/** The probability of a row's text for a payee about whom nothing is known. */
+const ALIAS_PRIORS = { named: 0.01, unnamed: 0.15, cash: 0.4 };
+/** For a row that has all the words of the payee. Half the words give half of it. */
+const SAME_WORDS_PROBABILITY = 0.9;
 /** An entry with a reference of digits is usually a check. */
-const MISSING_CHECK_NUMBER_COST = 2;
-/** For each check that lies between an entry and the position that the row's number implies. */
-const SEQUENCE_OFFSET_COST = 2;
-const MAX_OUT_OF_SEQUENCE_COST = 8;
-/** Delays are in weekdays, because banks post nothing on weekends. */
-const TYPICAL_CARD_DELAY_DAYS = 1.5;
-const TYPICAL_CHECK_DELAY_DAYS = 5;
-/** The chance that a row's text goes with a payee about whom nothing is known. */
-const ALIAS_PRIOR = 0.1;
+const NUMBERED_CHECK_PROBABILITY = 0.9;
+const MIN_KNOWN_PAYEE_PAIR_COUNT = 2;
+/**
+ * Among more equal rows per business day than this, a preference for short delays would shift the
+ * whole series, and leave an entry and a row over at its ends.
+ */
+const MAX_DISTINCT_ROW_RATE = 0.5;
+/** Spreads a total delay evenly between two pairs that would otherwise tie. */
+const SQUARED_DAY_COST = 0.0001;
 
-/** What a trial pairing shows about this bank and these payees. */
-export interface PairStatistics {
-  /** How many other entries of the payee paired at all, and with the row's text. */
-  countAliasPairs(entry: EntryItem, row: RowItem): { aliasCount: number; payeeCount: number };
-  /** True when the row's text paired with any entry of the entry's category. */
-  isCategoryAlias(entry: EntryItem, row: RowItem): boolean;
-  getTypicalDelayDays(row: RowItem): number;
-  checkbook: Checkbook;
+/** A row such as "CHECK 1187" or "DEPOSIT" names nobody, so it contradicts no payee. */
+function isUnnamed({ isCheck, payee }: RowItem): boolean {
+  return isCheck || payee.tokens.length === 0;
 }
 
-function getDefaultDelayDays({ isCheck }: RowItem): number {
-  return isCheck ? TYPICAL_CHECK_DELAY_DAYS : TYPICAL_CARD_DELAY_DAYS;
+function getCheckProbability(entry: EntryItem, profile: PayeeProfile): number {
+  if (entry.checkNumber !== null) return NUMBERED_CHECK_PROBABILITY;
+  return profile.getCheckProbability(ALIAS_PRIORS.unnamed);
 }
 
-export function createPairStatistics(pairs: ItemPair[], checkbook: Checkbook): PairStatistics {
-  const rowByEntry = new Map(pairs.map(({ entry, row }) => [entry, row]));
-  const payees = new Map<string, { count: number; aliases: Map<string, ItemPair[]> }>();
-  for (const [payeeKey, payeePairs] of groupBy(pairs, ({ entry }) => entry.payeeKey)) {
-    const aliases = groupBy(payeePairs, ({ row }) => row.payeeKey);
-    payees.set(payeeKey, { count: payeePairs.length, aliases });
-  }
-  const getCategoryKey = ({ entry, row }: ItemPair) => `${entry.source.category}|${row.payeeKey}`;
-  const categoryKeys = new Set(pairs.map(getCategoryKey));
-  const delays = new Map<string, number>();
-  for (const [payeeKey, rowPairs] of groupBy(pairs, ({ row }) => row.payeeKey)) {
-    const dayCounts = rowPairs.map(({ entry, row }) =>
-      Math.max(0, row.weekday - entry.weekday - entry.weekdaysBeforeFile),
-    );
-    const meanDays = dayCounts.reduce((sum, days) => sum + days, 0) / dayCounts.length;
-    if (rowPairs.length >= 5) delays.set(payeeKey, meanDays + 0.25);
-  }
-
-  return {
-    countAliasPairs(entry, row) {
-      const payee = payees.get(entry.payeeKey);
-      const ownRow = rowByEntry.get(entry);
-      const aliasCount = payee?.aliases.get(row.payeeKey)?.length ?? 0;
-      return {
-        aliasCount: aliasCount - Number(ownRow?.payeeKey === row.payeeKey),
-        payeeCount: (payee?.count ?? 0) - Number(ownRow !== undefined),
-      };
-    },
-    isCategoryAlias: (entry, row) => categoryKeys.has(getCategoryKey({ entry, row })),
-    getTypicalDelayDays: (row) => delays.get(row.payeeKey) ?? getDefaultDelayDays(row),
-    checkbook,
-  };
+function getTextProbability(entry: EntryItem, row: RowItem, profile: PayeeProfile): number {
+  const overlap = measurePayeeOverlap(entry.payee, row.payee);
+  if (overlap > 0) return SAME_WORDS_PROBABILITY * overlap;
+  if (row.isCheck && entry.checkNumber !== null) return NUMBERED_CHECK_PROBABILITY;
+  const prior = isUnnamed(row) ? ALIAS_PRIORS.unnamed : ALIAS_PRIORS.named;
+  const isCash = entry.isCash && row.payee.mentionsCash;
+  return profile.getAliasProbability(row, isCash ? ALIAS_PRIORS.cash : prior);
 }
 
-/** The share of the words of the entry's payee that the row's text has. */
-export function measurePayeeOverlap({ payeeTokens }: EntryItem, row: RowItem): number {
-  let sharedCount = 0;
-  for (const token of payeeTokens) if (row.payeeTokens.includes(token)) sharedCount += 1;
-  return sharedCount && sharedCount / payeeTokens.length;
-}
-
-function scorePayee(entry: EntryItem, row: RowItem, statistics: PairStatistics): number {
-  const overlap = measurePayeeOverlap(entry, row);
-  if (overlap > 0) return PAYEE_WORD_SCORE + overlap;
-  const { aliasCount, payeeCount } = statistics.countAliasPairs(entry, row);
-  return Math.log((aliasCount + ALIAS_PRIOR) / (payeeCount + 1) / ALIAS_PRIOR);
-}
-
-function getDelayCost(entry: EntryItem, row: RowItem, typicalDays: number): number {
-  const delayDays = row.weekday - entry.weekday;
-  if (delayDays < 0) return EARLY_POSTING_COST - delayDays / 2;
-  // Most of a check's wait before the file's first day is explained by its absence from the file.
-  const hiddenDays = row.isCheck ? entry.weekdaysBeforeFile : 0;
-  const cost = (delayDays - hiddenDays) / typicalDays + hiddenDays / 20;
-  // The square spreads a total delay evenly between two pairs that would otherwise tie.
-  return Math.min(cost, 4 + cost / 4) + (row.day - entry.day) ** 2 / 10_000;
-}
-
-function getSequenceCost(entry: EntryItem, row: RowItem, checkbook: Checkbook): number {
-  const position = checkbook.positions.get(row);
-  if (!position || position.expectedIndexes.length === 0) return 0;
-  const outsideDays = Math.max(0, position.firstDay - entry.day, entry.day - position.lastDay);
-  const index = checkbook.entryIndexes.get(entry);
-  const offset =
-    index === undefined
-      ? 1
-      : Math.min(...position.expectedIndexes.map((expected) => Math.abs(index - expected)));
-  return Math.min(MAX_OUT_OF_SEQUENCE_COST, outsideDays + offset * SEQUENCE_OFFSET_COST);
-}
-
-/** An entry costs little to leave unpaired when its row may lie before or after the file. */
-function getUnpairedEntryCost(entry: EntryItem, row: RowItem): number {
-  if (entry.daysAfterFileStart < 0) {
-    const isRowBackdated = row.day < entry.day - entry.daysAfterFileStart;
-    return row.isCheck || isRowBackdated ? 0 : Math.max(-4, 2.5 - 1.5 * entry.weekdaysBeforeFile);
-  }
-  const typicalDays = getDefaultDelayDays(row);
-  const startCost = EARLY_POSTING_COST + entry.daysAfterFileStart;
-  return Math.min(
-    entry.mayBeDuplicate ? UNPAIRED_DUPLICATE_COST : UNPAIRED_COST,
-    startCost,
-    Math.max(0, entry.weekdaysUntilFileEnd) / typicalDays,
-  );
-}
-
-/** Scores `entry` and `row` as one payment, given that their amounts are equal. */
-export function scorePair(entry: EntryItem, row: RowItem, statistics: PairStatistics): number {
-  const isCheckNumberMissing = entry.checkNumber !== null && !row.isCheck;
+/** An entry has no row when it is a mistake, or when its row lies before or after the file. */
+function getUnpairedLikelihood(entry: EntryItem, profile: PayeeProfile, items: MatchItems): number {
+  if (entry.isGap) return SKIPPED_PAYMENT_ODDS;
+  const minDays = items.firstBusinessDay - entry.businessDay;
+  const maxDays = items.lastBusinessDay - entry.businessDay;
+  const checkProbability = getCheckProbability(entry, profile);
   return (
-    UNPAIRED_COST +
-    getUnpairedEntryCost(entry, row) +
-    scorePayee(entry, row, statistics) -
-    getDelayCost(entry, row, statistics.getTypicalDelayDays(row)) -
-    getSequenceCost(entry, row, statistics.checkbook) -
-    (isCheckNumberMissing ? MISSING_CHECK_NUMBER_COST : 0)
+    (entry.mayBeDuplicate ? DUPLICATE_PROBABILITY : EXTRA_ENTRY_PROBABILITY) +
+    checkProbability * CHECK_DELAYS.getProbabilityOutside(minDays, maxDays) +
+    (1 - checkProbability) * profile.cardDelays.getProbabilityOutside(minDays, maxDays)
   );
+}
+
+export function createScorerFactory(
+  items: MatchItems,
+  frequencies: AmountFrequencies,
+  statistics: PayeeStatistics,
+): (entry: EntryItem) => EntryScorer {
+  const getRowTerms = memoize((row: RowItem) => {
+    const rate = frequencies.getRowRate(row);
+    const delays = row.isCheck ? CHECK_DELAYS : statistics.getAliasDelays(row.aliasKey);
+    return {
+      delays: rate > MAX_DISTINCT_ROW_RATE ? UNIFORM_DELAYS : delays,
+      unpairedLikelihood: MISSING_ENTRY_PROBABILITY * rate,
+    };
+  });
+
+  return (entry) => {
+    const profile = statistics.getPayeeProfile(entry);
+    const unpairedLikelihood = getUnpairedLikelihood(entry, profile, items);
+
+    function scoreRow(row: RowItem): ScoredPair {
+      const rowTerms = getRowTerms(row);
+      const dayCount = row.day - entry.day;
+      let likelihood = row.hasPurchaseDate
+        ? getPurchaseOffsetProbability(-dayCount)
+        : rowTerms.delays.getProbability(row.businessDay - entry.businessDay);
+      likelihood *= getTextProbability(entry, row, profile);
+      if (entry.checkNumber !== null && !row.isCheck) likelihood *= 1 - NUMBERED_CHECK_PROBABILITY;
+      if (entry.amountCents !== row.amountCents) {
+        likelihood *=
+          MISTYPED_AMOUNT_PROBABILITY * frequencies.getAmountRatio(entry, row.amountCents);
+      }
+      const ratio = likelihood / (unpairedLikelihood * rowTerms.unpairedLikelihood);
+      return { entry, row, score: Math.log(ratio) - SQUARED_DAY_COST * dayCount ** 2 };
+    }
+
+    return {
+      entry,
+      usualAliasKey: profile.usualAliasKey,
+      isLikelyCheck: getCheckProbability(entry, profile) > 0.5,
+      mayHaveSamePayee: (row) =>
+        measurePayeeOverlap(entry.payee, row.payee) > 0 ||
+        profile.hasAlias(row.aliasKey) ||
+        (profile.pairCount < MIN_KNOWN_PAYEE_PAIR_COUNT && isUnnamed(row)),
+      scoreRow,
+    };
+  };
 }

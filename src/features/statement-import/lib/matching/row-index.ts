@@ -3,8 +3,9 @@ import type { RowItem } from "./match-items";
 
 /** A guardian can date an entry after the bank does, and benefits arrive before a holiday. */
 const MAX_EARLY_DAYS = 7;
-const MAX_CANDIDATE_COUNT = 16;
-const CROWDED_CANDIDATE_COUNT = 8;
+const MAX_CANDIDATE_COUNT = 8;
+/** How many of the candidates in a crowded window precede the likeliest one. */
+const EARLY_CANDIDATE_COUNT = 3;
 
 export interface RowIndex<Key> {
   /** Returns rows under `key` from MAX_EARLY_DAYS before `day` to `maxDelayDays` after it. */
@@ -24,33 +25,37 @@ function findDayIndex(rows: RowItem[], day: number): number {
   return low;
 }
 
-/** `rows` must be sorted by day. Crowded windows give their best results in day order. */
+/** `rows` must be sorted by day. A crowded window gives only MAX_CANDIDATE_COUNT of its rows. */
 export function createRowIndex<Key>(
   rows: RowItem[],
   getKeys: (row: RowItem) => Key[],
 ): RowIndex<Key> {
   const groups = groupByKeys(rows, getKeys);
-  const cursors = new Map<Key, number>();
+  const cursors = new Map<Key, { day: number; index: number }>();
 
   function findRows(key: Key, day: number, maxDelayDays: number) {
     const group = groups.get(key);
     if (!group) return [];
     const startIndex = findDayIndex(group, day - MAX_EARLY_DAYS);
     const endIndex = findDayIndex(group, day + maxDelayDays + 1);
-    if (endIndex - startIndex <= MAX_CANDIDATE_COUNT) {
-      return group.slice(startIndex, endIndex);
-    }
+    if (endIndex - startIndex <= MAX_CANDIDATE_COUNT) return group.slice(startIndex, endIndex);
 
-    // In a crowded window, successive lookups get successive rows, so that each can have its own.
+    // Where rows are much more frequent than weekly, lookups in day order get successive rows, so
+    // that each entry can have its own.
     const dayIndex = findDayIndex(group, day);
-    const firstIndex = endIndex - dayIndex < MAX_CANDIDATE_COUNT / 2 ? startIndex : dayIndex;
-    const previousCursor = cursors.get(key) ?? 0;
-    const cursor =
-      previousCursor > firstIndex && previousCursor < endIndex ? previousCursor : firstIndex;
-    cursors.set(key, cursor + 1);
-    const sliceIndex = Math.max(startIndex, cursor - CROWDED_CANDIDATE_COUNT / 2);
-    const sliceEndIndex = Math.min(endIndex, sliceIndex + CROWDED_CANDIDATE_COUNT);
-    return group.slice(sliceIndex, sliceEndIndex);
+    const cursor = cursors.get(key);
+    const isCursorAhead =
+      cursor && cursor.day <= day && cursor.index > dayIndex && cursor.index < endIndex;
+    const index = isCursorAhead ? cursor.index : dayIndex;
+    const isFrequent = endIndex - dayIndex > MAX_CANDIDATE_COUNT + maxDelayDays / 7;
+    if (isCursorAhead || isFrequent) cursors.set(key, { day, index: index + 1 });
+
+    const lastStartIndex = endIndex - MAX_CANDIDATE_COUNT;
+    const sliceIndex = Math.max(
+      startIndex,
+      Math.min(index - EARLY_CANDIDATE_COUNT, lastStartIndex),
+    );
+    return group.slice(sliceIndex, sliceIndex + MAX_CANDIDATE_COUNT);
   }
 
   return { findRows, countRows: (key) => groups.get(key)?.length ?? 0 };
