@@ -19,6 +19,13 @@ export interface PayeeProfile {
   hasAlias(aliasKey: string): boolean;
 }
 
+/** The pairs of one payee or category. */
+interface PairSummary {
+  group: ItemPair[];
+  byAlias: Map<string, ItemPair[]>;
+  usualAliasKey: string | undefined;
+}
+
 /** How far a payee with few pairs, such as a second spelling, resembles its category. */
 const CATEGORY_WEIGHT = 0.7;
 const MIN_USUAL_COUNT = 5;
@@ -35,7 +42,7 @@ function learnDelays(pairs: ItemPair[]): DelayDistribution {
 /** Groups `pairs` by `getKey`, and returns a function that summarizes one group. */
 function createSummaryGetter(pairs: ItemPair[], getKey: (pair: ItemPair) => string) {
   const groups = groupBy(pairs, getKey);
-  return memoize((key: string) => {
+  return memoize((key: string): PairSummary => {
     const group = groups.get(key) ?? [];
     const byAlias = groupBy(group, ({ row }) => row.aliasKey);
     const minUsualCount = Math.max(MIN_USUAL_COUNT, MIN_USUAL_SHARE * group.length);
@@ -59,35 +66,30 @@ export function createPayeeStatistics(pairs: ItemPair[]) {
     const ownAliasKey = aliasKeyByEntry.get(entry);
     const ownCount = ownAliasKey === undefined ? 0 : 1;
 
+    /** The share of `aliasKey` among the other pairs of `summary`, with `prior` as one more pair. */
+    function getShare(summary: PairSummary, aliasKey: string, prior: number, hasRival: boolean) {
+      const rivalCount = hasRival ? 1 : 0;
+      const excludedCount = rivalCount + (aliasKey === ownAliasKey ? 1 : 0);
+      const aliasCount = (summary.byAlias.get(aliasKey)?.length ?? 0) - excludedCount;
+      return (aliasCount + prior) / (summary.group.length - ownCount - rivalCount + 1);
+    }
+
     /** The pairs of `entry` and of `rival` are left out, so that a wrong pair proves nothing. */
-    function estimateShare(aliasKey: string, prior: number, rival?: EntryItem): number {
-      const ownAliasCount = aliasKey === ownAliasKey ? 1 : 0;
-      const rivalPayeeCount = rival?.payee.key === entry.payee.key ? 1 : 0;
-      const rivalCategoryCount = rival?.source.category === entry.source.category ? 1 : 0;
-      const categoryShare =
-        ((category.byAlias.get(aliasKey)?.length ?? 0) -
-          ownAliasCount -
-          rivalCategoryCount +
-          prior) /
-        (category.group.length - ownCount - rivalCategoryCount + 1);
+    function estimateProbability(aliasKey: string, prior: number, rival?: EntryItem): number {
+      const isSameCategory = rival?.source.category === entry.source.category;
+      const categoryShare = getShare(category, aliasKey, prior, isSameCategory);
       const payeePrior = CATEGORY_WEIGHT * categoryShare + (1 - CATEGORY_WEIGHT) * prior;
-      return (
-        ((payee.byAlias.get(aliasKey)?.length ?? 0) -
-          ownAliasCount -
-          rivalPayeeCount +
-          payeePrior) /
-        (payee.group.length - ownCount - rivalPayeeCount + 1)
-      );
+      return getShare(payee, aliasKey, payeePrior, rival?.payee.key === entry.payee.key);
     }
 
     return {
       pairCount: payee.group.length - ownCount,
       usualAliasKey: payee.usualAliasKey ?? category.usualAliasKey,
       cardDelays: getPayeeDelays(entry.payee.key),
-      getCheckProbability: (prior) => estimateShare(CHECK_ALIAS_KEY, prior),
+      getCheckProbability: (prior) => estimateProbability(CHECK_ALIAS_KEY, prior),
       getAliasProbability(row, prior) {
         const rowEntry = entryByRow.get(row);
-        return estimateShare(row.aliasKey, prior, rowEntry === entry ? undefined : rowEntry);
+        return estimateProbability(row.aliasKey, prior, rowEntry === entry ? undefined : rowEntry);
       },
       hasAlias: (aliasKey) => payee.byAlias.has(aliasKey) || category.byAlias.has(aliasKey),
     };
