@@ -1,7 +1,13 @@
 import { findMaxBy } from "../collections";
-import { CHECK_ALIAS_KEY, type EntryItem, type ItemPair, type RowItem } from "./match-items";
+import {
+  CHECK_ALIAS_KEY,
+  type EntryItem,
+  type ItemPair,
+  type RowItem,
+  hasEqualAmounts,
+} from "./match-items";
 import { listIntendedAmounts } from "./mistyped-amounts";
-import { createRowIndex } from "./row-index";
+import { type DayProperty, createRowIndex } from "./row-index";
 
 const MAX_CARD_DELAY_DAYS = 14;
 const MAX_CHECK_DELAY_DAYS = 90;
@@ -18,28 +24,44 @@ function areCompatibleChecks({ checkNumber }: EntryItem, row: RowItem): boolean 
   return checkNumber === row.checkNumber || checkNumber?.length !== row.checkNumber?.length;
 }
 
-/** Pairs by check number alone: first the rows of the entry's amount, then any other. */
+export function sortByPostingDay(rows: RowItem[]): RowItem[] {
+  return [...rows].sort((first, second) => first.postingDay - second.postingDay);
+}
+
+/** A deposited check has its payer's number, which can equal the number of one of the ward's. */
+function mayBeSameCheck({ entry, row }: ItemPair): boolean {
+  return (
+    Math.sign(entry.amountCents) === Math.sign(row.amountCents) ||
+    entry.amountCents === -row.amountCents
+  );
+}
+
+function getDayDistance({ entry, row }: ItemPair): number {
+  return Math.abs(row.postingDay - entry.day);
+}
+
+/** Pairs by check number. Where a number is reused, equal amounts pair first, then nearer dates. */
 export function pairByCheckNumber(
   entries: EntryItem[],
   rows: RowItem[],
   isRejected: (entry: EntryItem, row: RowItem) => boolean,
 ): ItemPair[] {
-  const index = createRowIndex(rows, ({ checkNumber }) => (checkNumber ? [checkNumber] : []));
+  const index = createRowIndex(
+    sortByPostingDay(rows.filter(({ checkNumber }) => checkNumber !== null)),
+    ({ checkNumber }) => [checkNumber],
+    "postingDay",
+  );
   const candidates = entries
     .flatMap((entry) =>
-      entry.checkNumber === null
-        ? []
-        : index
-            .findRows(entry.checkNumber, entry.day, MAX_NUMBERED_CHECK_DELAY_DAYS)
-            .map((row) => ({ entry, row })),
+      index
+        .findRows(entry.checkNumber, entry.day, MAX_NUMBERED_CHECK_DELAY_DAYS)
+        .map((row) => ({ entry, row })),
     )
-    .filter(({ entry, row }) => !isRejected(entry, row));
+    .filter((pair) => mayBeSameCheck(pair) && !isRejected(pair.entry, pair.row))
+    .sort((first, second) => getDayDistance(first) - getDayDistance(second));
 
   const pairedItems = new Set<EntryItem | RowItem>();
-  const equalCandidates = candidates.filter(
-    ({ entry, row }) => entry.amountCents === row.amountCents,
-  );
-  return [...equalCandidates, ...candidates].filter(({ entry, row }) => {
+  return [...candidates.filter(hasEqualAmounts), ...candidates].filter(({ entry, row }) => {
     if (pairedItems.has(entry) || pairedItems.has(row)) return false;
     pairedItems.add(entry).add(row);
     return true;
@@ -48,13 +70,15 @@ export function pairByCheckNumber(
 
 /**
  * Each function returns the rows that could be an entry's. `usualAliasKey` is the bank's usual text
- * for the entry's payee, which narrows a crowded window.
+ * for the entry's payee, which narrows a crowded window. `rows` must be sorted by `dayProperty`.
  */
-export function createCandidateFinder(rows: RowItem[]) {
+export function createCandidateFinder(rows: RowItem[], dayProperty: DayProperty = "day") {
+  const indexRows = <Key>(getKeys: (row: RowItem) => Key[]) =>
+    createRowIndex(rows, getKeys, dayProperty);
   const amounts = new Set(rows.map(({ amountCents }) => amountCents));
-  const checks = createRowIndex(rows, (row) => (row.isCheck ? [row.amountCents] : []));
-  const others = createRowIndex(rows, (row) => (row.isCheck ? [] : [row.amountCents]));
-  const byAmountAndPayee = createRowIndex(rows, ({ amountCents, payee, aliasKey }) =>
+  const checks = indexRows((row) => (row.isCheck ? [row.amountCents] : []));
+  const others = indexRows((row) => (row.isCheck ? [] : [row.amountCents]));
+  const byAmountAndPayee = indexRows(({ amountCents, payee, aliasKey }) =>
     others.countRows(amountCents) + checks.countRows(amountCents) > MAX_UNFILTERED_ROW_COUNT
       ? [`${amountCents}=${aliasKey}`, ...payee.tokens.map((token) => amountCents + token)]
       : [],

@@ -10,7 +10,13 @@ import {
   getPairKey,
   listRejectedEntryIds,
 } from "./comparison-keys";
-import { type EntryItem, type ItemPair, type RowItem, createMatchItems } from "./match-items";
+import {
+  type EntryItem,
+  type ItemPair,
+  type RowItem,
+  createMatchItems,
+  hasEqualAmounts,
+} from "./match-items";
 import { pairItems } from "./pair-items";
 import { measurePayeeOverlap } from "./payee-text";
 
@@ -48,10 +54,6 @@ export interface Comparison {
 function partition<Item>(items: Item[], predicate: (item: Item) => boolean): [Item[], Item[]] {
   const groups = groupBy(items, predicate);
   return [groups.get(true) ?? [], groups.get(false) ?? []];
-}
-
-function hasEqualAmounts({ entry, row }: ItemPair): boolean {
-  return entry.amountCents === row.amountCents;
 }
 
 function isCertain({ entry, row }: ItemPair): boolean {

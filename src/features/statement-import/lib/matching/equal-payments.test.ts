@@ -74,6 +74,53 @@ describe("a weekly series", () => {
     expect(listFindings(compareLines(lines, lines))).toEqual({});
   });
 
+  test("reports nothing for one entry that is dated five days late", () => {
+    const comparison = compareLines(
+      DATES.map((date) => [date === "2026-03-16" ? "2026-03-21" : date, "Meals", -4000]),
+      DATES.map((date) => [date, "MEALS", -4000]),
+    );
+
+    expect(listFindings(comparison)).toEqual({});
+  });
+
+  test("lacks last week's entry, although this week's has not cleared and would fit", () => {
+    const comparison = compareLines(
+      DATES.filter((date) => date !== "2026-05-11").map((date) => [date, "Meals", -4000]),
+      DATES.slice(0, -1).map((date) => [addCalendarDays(date, 2), "MEALS", -4000]),
+      { dateRange: { startDate: "2026-01-01", endDate: "2026-05-18" } },
+    );
+
+    expect(listFindings(comparison)).toEqual({
+      unmatchedRows: ["05-13"],
+      unmatchedEntries: ["05-18"],
+    });
+  });
+
+  test("lists each entry and row once, whichever weeks are absent", () => {
+    const lines = fc
+      .subarray(DATES, { minLength: 14 })
+      .map((dates) => dates.map((date) => [date, "Meals", -4000]));
+
+    const property = fc.property(lines, lines, (entryLines, rowLines) => {
+      const {
+        matches = [],
+        unmatchedEntries = [],
+        unmatchedRows = [],
+      } = compareLines(entryLines, rowLines).lists;
+      const pairs = matches.map((text) => text.split(" "));
+      const listMonthDays = (someLines) => someLines.map(([date]) => date.slice(5));
+
+      expect([...pairs.map(([day]) => day), ...unmatchedEntries].sort()).toEqual(
+        listMonthDays(entryLines),
+      );
+      expect([...pairs.map(([, day]) => day), ...unmatchedRows].sort()).toEqual(
+        listMonthDays(rowLines),
+      );
+    });
+
+    fc.assert(property, { seed: 6, numRuns: 100 });
+  });
+
   test("reports a mistyped entry with its own row, not with next period's entry", () => {
     const dates = listDates("2026-10-05", 14);
     const comparison = compareLines(

@@ -14,7 +14,7 @@ import { findPurchaseDay } from "./purchase-day";
 /** A bank row or an entry, reduced to the evidence that the matcher compares. */
 interface MatchItem<Source> {
   source: Source;
-  /** For a row, the latest day on which the payment can have been made. */
+  /** For a row, an estimate of the latest day on which the payment was made. */
   day: number;
   /** The source's own date; see toBusinessDay. */
   businessDay: number;
@@ -33,6 +33,8 @@ export interface EntryItem extends MatchItem<Transaction> {
 }
 
 export interface RowItem extends MatchItem<BankRow> {
+  /** The row's own date. `day` is earlier for a held check or a stated purchase date. */
+  postingDay: number;
   isCheck: boolean;
   /** True when `day` is the purchase date that the row's text states. */
   hasPurchaseDate: boolean;
@@ -49,7 +51,7 @@ export interface ScoredPair extends ItemPair {
   score: number;
 }
 
-/** Both lists are sorted by day. The business days are those that the file covers. */
+/** Both lists are sorted by `day`. The business days are the file's, or 0 without a date range. */
 export interface MatchItems {
   entries: EntryItem[];
   rows: RowItem[];
@@ -59,6 +61,10 @@ export interface MatchItems {
 
 export const CHECK_ALIAS_KEY = "#check";
 const MAX_DUPLICATE_GAP_DAYS = 2;
+
+export function hasEqualAmounts({ entry, row }: ItemPair): boolean {
+  return entry.amountCents === row.amountCents;
+}
 
 function markPossibleDuplicates(sortedEntries: EntryItem[]): void {
   const latestEntries = new Map<string, EntryItem>();
@@ -99,10 +105,12 @@ export function createMatchItems(
   function createRowItem(row: BankRow): RowItem {
     const payee = getPayee(`${row.description} ${row.memo}`.replace(/\d+/g, "0"));
     const isCheck = row.checkNumber !== null || /^(check|cheque)( paid)?$/i.test(row.description);
-    const purchaseDay = isCheck ? null : findPurchaseDay(row, getDay(row.date));
+    const postingDay = getDay(row.date);
+    const purchaseDay = isCheck ? null : findPurchaseDay(row, postingDay);
     return {
       source: row,
-      day: checkDays.get(row) ?? purchaseDay ?? getDay(row.date),
+      day: checkDays.get(row) ?? purchaseDay ?? postingDay,
+      postingDay,
       businessDay: getBusinessDay(row.date),
       amountCents: row.amountCents,
       checkNumber: row.checkNumber,

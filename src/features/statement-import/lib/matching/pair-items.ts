@@ -1,6 +1,11 @@
 import { createAmountFrequencies } from "./amount-frequencies";
 import { createAssignment } from "./assignment";
-import { createCandidateFinder, createPayeeFinder, pairByCheckNumber } from "./candidate-rows";
+import {
+  createCandidateFinder,
+  createPayeeFinder,
+  pairByCheckNumber,
+  sortByPostingDay,
+} from "./candidate-rows";
 import { applyCheckOrder } from "./check-order";
 import type { EntryItem, ItemPair, MatchItems, RowItem, ScoredPair } from "./match-items";
 import { memoize } from "./memoize";
@@ -10,6 +15,8 @@ import { listSeriesGaps } from "./series-gaps";
 
 /** This many entries show each regular payee's bank text and posting delay. */
 const MAX_TRIAL_ENTRY_COUNT = 1000;
+/** In business days. This near to either end of the file, an entry's row can be on either side. */
+const USUAL_POSTING_DELAY_DAYS = 2;
 
 /** Pairs entries and rows one to one, and returns the pairs and the items that remain. */
 export function pairItems(
@@ -26,7 +33,7 @@ export function pairItems(
   const finder = createCandidateFinder(rows);
   const frequencies = createAmountFrequencies(items);
 
-  function learnScorers(pairs: ItemPair[]) {
+  function learnScorerFactory(pairs: ItemPair[]) {
     return createScorerFactory(items, frequencies, createPayeeStatistics(pairs));
   }
 
@@ -37,7 +44,7 @@ export function pairItems(
   /** Mostly right, and enough to show that "AMZN MKTP" stands for "Amazon" and how fast it posts. */
   function listTrialPairs(): ItemPair[] {
     const trial = createAssignment<EntryItem, RowItem, ScoredPair>();
-    const createScorer = learnScorers(numberedPairs);
+    const createScorer = learnScorerFactory(numberedPairs);
     let entryCount = 0;
     for (const entry of entries) {
       const candidates = entry.isGap ? [] : finder.findByAmount(entry);
@@ -49,11 +56,12 @@ export function pairItems(
     return trial.listEdges();
   }
 
-  const getScorer = memoize(learnScorers([...numberedPairs, ...listTrialPairs()]));
+  const getScorer = memoize(learnScorerFactory([...numberedPairs, ...listTrialPairs()]));
 
-  /** Only an entry whose row must be in the file is compared with rows of other amounts. */
-  function needsRow({ isGap, businessDay }: EntryItem): boolean {
-    return !isGap && businessDay >= items.firstBusinessDay && businessDay <= items.lastBusinessDay;
+  /** True for a real entry dated in the file, or up to `leadDays` business days before it. */
+  function isInFile({ isGap, businessDay }: EntryItem, leadDays = 0): boolean {
+    const firstBusinessDay = items.firstBusinessDay - leadDays;
+    return !isGap && businessDay >= firstBusinessDay && businessDay <= items.lastBusinessDay;
   }
 
   const findMistypedRows = memoize((entry: EntryItem) => {
@@ -64,7 +72,7 @@ export function pairItems(
   function listCandidatePairs(entry: EntryItem): ScoredPair[] {
     const scorer = getScorer(entry);
     const equalRows = finder.findByAmount(entry, scorer.usualAliasKey);
-    const isMistyped = equalRows.length === 0 && needsRow(entry);
+    const isMistyped = equalRows.length === 0 && isInFile(entry, USUAL_POSTING_DELAY_DAYS);
     return scoreRows(scorer, isMistyped ? findMistypedRows(entry) : equalRows);
   }
 
@@ -87,7 +95,8 @@ export function pairItems(
   }
 
   function retryFreeEntries(findRows: (entry: EntryItem) => RowItem[]): void {
-    for (const entry of listFreeEntries().filter(needsRow)) {
+    for (const entry of listFreeEntries()) {
+      if (!isInFile(entry)) continue;
       assignment.addEntry(entry, scoreRows(getScorer(entry), findRows(entry)));
     }
   }
@@ -96,9 +105,29 @@ export function pairItems(
   retryFreeEntries(findMistypedRows);
   retryFreeEntries(createPayeeFinder(listFreeRows()));
 
+  // A gap can hold the row of an entry that is dated late. `row.day` can be too early, as for a
+  // check written out of number order. The last pass therefore has no gaps and uses posting days.
+  const freeEntries = listFreeEntries();
+  const freeRows = listFreeRows();
+  const postingDayFinder = createCandidateFinder(sortByPostingDay(freeRows), "postingDay");
+  const lastAssignment = createAssignment<EntryItem, RowItem, ScoredPair>();
+  for (const entry of freeEntries) {
+    if (!isInFile(entry)) continue;
+    // An entry that may not have cleared yet takes no row from a gap.
+    const mayBeUncleared = entry.businessDay + USUAL_POSTING_DELAY_DAYS > items.lastBusinessDay;
+    const candidates = postingDayFinder
+      .findByAmount(entry)
+      .filter((row) => !(mayBeUncleared && assignment.getEdge(row)));
+    lastAssignment.addEntry(entry, scoreRows(getScorer(entry), candidates));
+  }
+
   return {
-    pairs: [...numberedPairs, ...assignment.listEdges().filter(({ entry }) => !entry.isGap)],
-    entries: listFreeEntries(),
-    rows: listFreeRows(),
+    pairs: [
+      ...numberedPairs,
+      ...assignment.listEdges().filter(({ entry }) => !entry.isGap),
+      ...lastAssignment.listEdges(),
+    ],
+    entries: freeEntries.filter(lastAssignment.isEntryFree),
+    rows: freeRows.filter((row) => !lastAssignment.getEdge(row)),
   };
 }

@@ -67,19 +67,27 @@ export function createPayeeStatistics(pairs: ItemPair[]) {
     const ownCount = ownAliasKey === undefined ? 0 : 1;
 
     /** The share of `aliasKey` among the other pairs of `summary`, with `prior` as one more pair. */
-    function getShare(summary: PairSummary, aliasKey: string, prior: number, hasRival: boolean) {
-      const rivalCount = hasRival ? 1 : 0;
-      const excludedCount = rivalCount + (aliasKey === ownAliasKey ? 1 : 0);
+    function getShare(
+      summary: PairSummary,
+      aliasKey: string,
+      prior: number,
+      hasCompetitor: boolean,
+    ) {
+      const competitorCount = hasCompetitor ? 1 : 0;
+      const excludedCount = competitorCount + (aliasKey === ownAliasKey ? 1 : 0);
       const aliasCount = (summary.byAlias.get(aliasKey)?.length ?? 0) - excludedCount;
-      return (aliasCount + prior) / (summary.group.length - ownCount - rivalCount + 1);
+      return (aliasCount + prior) / (summary.group.length - ownCount - competitorCount + 1);
     }
 
-    /** The pairs of `entry` and of `rival` are left out, so that a wrong pair proves nothing. */
-    function estimateProbability(aliasKey: string, prior: number, rival?: EntryItem): number {
-      const isSameCategory = rival?.source.category === entry.source.category;
+    /**
+     * Leaves out the pairs of `entry` and of `competitor`, the entry that has the row being scored,
+     * so that a wrong pair is no evidence for itself.
+     */
+    function estimateProbability(aliasKey: string, prior: number, competitor?: EntryItem): number {
+      const isSameCategory = competitor?.source.category === entry.source.category;
       const categoryShare = getShare(category, aliasKey, prior, isSameCategory);
       const payeePrior = CATEGORY_WEIGHT * categoryShare + (1 - CATEGORY_WEIGHT) * prior;
-      return getShare(payee, aliasKey, payeePrior, rival?.payee.key === entry.payee.key);
+      return getShare(payee, aliasKey, payeePrior, competitor?.payee.key === entry.payee.key);
     }
 
     return {

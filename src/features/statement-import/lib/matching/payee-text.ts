@@ -52,5 +52,5 @@ export function parsePayeeText(text: string): PayeeText {
 export function measurePayeeOverlap(entryPayee: PayeeText, rowPayee: PayeeText): number {
   let sharedCount = 0;
   for (const token of entryPayee.tokens) if (rowPayee.tokens.includes(token)) sharedCount += 1;
-  return sharedCount && sharedCount / entryPayee.tokens.length;
+  return sharedCount === 0 ? 0 : sharedCount / entryPayee.tokens.length;
 }
