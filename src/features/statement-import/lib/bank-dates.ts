@@ -78,8 +78,15 @@ export function hasUnknownMonthName(text: string): boolean {
   return Boolean(day) && year.length >= 2 && parseMonthName(name) === null;
 }
 
+const MS_PER_DAY = 86_400_000;
+
 /** Days since 1970-01-01. Subtracting two is much faster than countDaysBetween. */
 export function toDayNumber(date: CalendarDate): number {
   const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  return Date.UTC(year, month - 1, day) / 86_400_000;
+  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+}
+
+/** The inverse of toDayNumber, at midnight UTC. */
+export function toUtcDate(dayNumber: number): Date {
+  return new Date(dayNumber * MS_PER_DAY);
 }

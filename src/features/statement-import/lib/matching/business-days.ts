@@ -1,11 +1,11 @@
 /** A day is a count of days since 1970-01-01, which was a Thursday. */
+import { toDayNumber, toUtcDate } from "../bank-dates";
 import { countWhere } from "../collections";
 import { memoize } from "./memoize";
 
-const MS_PER_DAY = 86_400_000;
 const [MONDAY, THURSDAY, SATURDAY, SUNDAY] = [0, 3, 5, 6];
 
-/** The federal holidays on which US banks post nothing. A `weekday` is the first from the date on. */
+/** The US federal holidays. With `weekday`, the holiday is the first such day from `date` on. */
 const HOLIDAYS: { month: number; date: number; weekday?: number }[] = [
   { month: 1, date: 1 },
   { month: 1, date: 15, weekday: MONDAY },
@@ -20,10 +20,6 @@ const HOLIDAYS: { month: number; date: number; weekday?: number }[] = [
   { month: 12, date: 25 },
 ];
 
-export function toUtcDate(day: number): Date {
-  return new Date(day * MS_PER_DAY);
-}
-
 function getWeek(day: number): number {
   return Math.floor((day + THURSDAY) / 7);
 }
@@ -32,10 +28,13 @@ function getWeekday(day: number): number {
   return day + THURSDAY - 7 * getWeek(day);
 }
 
-/** A holiday on a weekend is observed on the nearest weekday. */
+/**
+ * A holiday on a weekend moves to the nearest weekday, so that every year has as many. Banks may be
+ * open on such a Friday, which makes a delay across it one day too short.
+ */
 const listHolidays = memoize((year: number) =>
   HOLIDAYS.map(({ month, date, weekday }) => {
-    const day = Date.UTC(year, month - 1, date) / MS_PER_DAY;
+    const day = toDayNumber(`${year}-${month}-${date}`);
     if (weekday !== undefined) return day + ((weekday - getWeekday(day) + 7) % 7);
     return day + Number(getWeekday(day) === SUNDAY) - Number(getWeekday(day) === SATURDAY);
   }),

@@ -105,21 +105,25 @@ export function pairItems(
   retryFreeEntries(findMistypedRows);
   retryFreeEntries(createPayeeFinder(listFreeRows()));
 
-  // A gap can hold the row of an entry that is dated late. `row.day` can be too early, as for a
-  // check written out of number order. The last pass therefore has no gaps and uses posting days.
-  const freeEntries = listFreeEntries();
-  const freeRows = listFreeRows();
-  const postingDayFinder = createCandidateFinder(sortByPostingDay(freeRows), "postingDay");
-  const lastAssignment = createAssignment<EntryItem, RowItem, ScoredPair>();
-  for (const entry of freeEntries) {
-    if (!isInFile(entry)) continue;
-    // An entry that may not have cleared yet takes no row from a gap.
-    const mayBeUncleared = entry.businessDay + USUAL_POSTING_DELAY_DAYS > items.lastBusinessDay;
-    const candidates = postingDayFinder
-      .findByAmount(entry)
-      .filter((row) => !(mayBeUncleared && assignment.getEdge(row)));
-    lastAssignment.addEntry(entry, scoreRows(getScorer(entry), candidates));
+  /**
+   * A gap can hold the row of an entry that is dated late, and `row.day` can be too early, as for a
+   * check written out of number order. This pass therefore has no gaps and uses posting days.
+   */
+  function pairByPostingDay() {
+    const postingDayFinder = createCandidateFinder(sortByPostingDay(listFreeRows()), "postingDay");
+    const postingDayAssignment = createAssignment<EntryItem, RowItem, ScoredPair>();
+    for (const entry of listFreeEntries()) {
+      if (!isInFile(entry)) continue;
+      // An entry that may not have cleared yet takes no row from a gap.
+      const mayBeUncleared = entry.businessDay + USUAL_POSTING_DELAY_DAYS > items.lastBusinessDay;
+      const candidates = postingDayFinder
+        .findByAmount(entry)
+        .filter((row) => !(mayBeUncleared && assignment.getEdge(row)));
+      postingDayAssignment.addEntry(entry, scoreRows(getScorer(entry), candidates));
+    }
+    return postingDayAssignment;
   }
+  const lastAssignment = pairByPostingDay();
 
   return {
     pairs: [
@@ -127,7 +131,7 @@ export function pairItems(
       ...assignment.listEdges().filter(({ entry }) => !entry.isGap),
       ...lastAssignment.listEdges(),
     ],
-    entries: freeEntries.filter(lastAssignment.isEntryFree),
-    rows: freeRows.filter((row) => !lastAssignment.getEdge(row)),
+    entries: listFreeEntries().filter(lastAssignment.isEntryFree),
+    rows: listFreeRows().filter((row) => !lastAssignment.getEdge(row)),
   };
 }

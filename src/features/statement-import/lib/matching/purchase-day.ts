@@ -1,5 +1,5 @@
+import { toUtcDate } from "../bank-dates";
 import type { BankRow } from "../bank-statement";
-import { toUtcDate } from "./business-days";
 
 const MAX_POSTING_DELAY_DAYS = 14;
 const MONTH_AND_DAY_PATTERN = /(?:^|\s)(\d\d)\/(\d\d)(?=\s|$)/;
